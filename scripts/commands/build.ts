@@ -1,0 +1,3 @@
+import { buildEverything } from "../build/everything";
+
+await buildEverything(process.argv.includes("test") ? "test" : "app");

@@ -1,0 +1,10 @@
+import { Hono } from "hono";
+import path from "node:path";
+import type { Settings } from "./settings";
+import { webRoutes } from "./web/routes";
+
+export function createApp(settings: Settings): Hono {
+  return new Hono()
+    .get("/api/health", (c) => c.json({ ok: true }))
+    .route("/", webRoutes(path.join(settings.BUILD_DIR, "web")));
+}
