@@ -1,0 +1,148 @@
+import type { PlumagePair } from "./types";
+
+// prettier-ignore
+export const DABBLERS = {
+  "mallard": [{
+    shape: ["dabbler", "oval", "duck"], bill: "yellow", billMarks: { nail: "black" },
+    head: "green", face: { collar: "white" }, eye: "dark-brown",
+    breast: ["chestnut"], flanks: ["pale-gray", "vermiculated", "gray"], back: ["gray-brown"],
+    stern: ["black"], tail: "white", bodyMarks: { speculum: "blue", "speculum-bars": "white", "tail-curl": "black" }, feet: "orange",
+  }, {
+    shape: ["dabbler", "oval", "duck"], bill: "orange", billMarks: { saddle: "sooty", nail: "black" },
+    head: "pale-buff", face: { streaks: "brown", cap: "dark-brown", "eye-line": "dark-brown" }, eye: "dark-brown",
+    breast: ["tan", "mottled", "dark-brown"], flanks: ["buff", "mottled", "dark-brown"], back: ["tan", "mottled", "dark-brown"],
+    stern: ["pale-buff", "mottled", "brown"], tail: "white", bodyMarks: { speculum: "blue", "speculum-bars": "white" }, feet: "orange",
+  }],
+  "american-black-duck": [{
+    shape: ["dabbler", "oval", "duck"], bill: "yellow", billMarks: { nail: "black" },
+    head: "gray-buff", face: { streaks: "dark-brown", cap: "sooty", "eye-line": "sooty" }, eye: "dark-brown",
+    breast: ["brown", "scaled", "sooty"], flanks: ["brown", "scaled", "sooty"], back: ["brown", "scaled", "sooty"],
+    stern: ["brown", "scaled", "sooty"], tail: "sooty", bodyMarks: { speculum: "blue", "speculum-bars": "black" }, feet: "red",
+  }, {
+    shape: ["dabbler", "oval", "duck"], bill: "olive", billMarks: { saddle: "dark-gray", nail: "black" },
+    head: "gray-buff", face: { streaks: "dark-brown", cap: "sooty", "eye-line": "sooty" }, eye: "dark-brown",
+    breast: ["brown", "scaled", "sooty"], flanks: ["brown", "scaled", "sooty"], back: ["brown", "scaled", "sooty"],
+    stern: ["brown", "scaled", "sooty"], tail: "sooty", bodyMarks: { speculum: "blue", "speculum-bars": "black" }, feet: "orange",
+  }],
+  "mottled-duck": [{
+    shape: ["dabbler", "oval", "duck"], bill: "yellow", billMarks: { nail: "black", "gape-spot": "black" },
+    head: "buff", face: { cap: "brown", "eye-line": "dark-brown" }, eye: "dark-brown",
+    breast: ["tawny", "mottled", "sooty"], flanks: ["tawny", "mottled", "sooty"], back: ["tan", "mottled", "sooty"],
+    stern: ["tan", "mottled", "sooty"], tail: "brown", bodyMarks: { speculum: "blue", "speculum-bars": "black" }, feet: "orange",
+  }, {
+    shape: ["dabbler", "oval", "duck"], bill: "orange", billMarks: { nail: "black", "gape-spot": "black" },
+    head: "buff", face: { cap: "brown", "eye-line": "dark-brown" }, eye: "dark-brown",
+    breast: ["tawny", "mottled", "sooty"], flanks: ["tawny", "mottled", "sooty"], back: ["tan", "mottled", "sooty"],
+    stern: ["tan", "mottled", "sooty"], tail: "brown", bodyMarks: { speculum: "blue", "speculum-bars": "black" }, feet: "orange",
+  }],
+  "gadwall": [{
+    shape: ["dabbler", "round", "slim"], bill: "black",
+    head: "gray-buff", face: { streaks: "gray-brown", cap: "brown" }, eye: "dark-brown",
+    breast: ["gray", "scaled", "dark-gray"], flanks: ["gray", "vermiculated", "dark-gray"], back: ["gray-brown"],
+    stern: ["black"], tail: "gray", bodyMarks: { scapulars: "tan", tertials: "gray", speculum: "white", belly: "white" }, feet: "yellow",
+  }, {
+    shape: ["dabbler", "round", "slim"], bill: "sooty", billMarks: { edge: "orange" },
+    head: "gray-buff", face: { streaks: "brown", cap: "brown", "eye-line": "brown" }, eye: "dark-brown",
+    breast: ["buff", "mottled", "dark-brown"], flanks: ["buff", "mottled", "dark-brown"], back: ["tan", "mottled", "dark-brown"],
+    stern: ["pale-buff", "mottled", "brown"], tail: "gray-brown", bodyMarks: { speculum: "white", belly: "white" }, feet: "yellow",
+  }],
+  "american-wigeon": [{
+    shape: ["dabbler", "round", "short"], bill: "pale-blue", billMarks: { tip: "black" },
+    head: "gray-buff", face: { streaks: "sooty", "eye-patch": "green", "crown-stripe": "white" }, eye: "dark-brown",
+    breast: ["pink-brown"], flanks: ["pink-brown", "vermiculated", "brown"], back: ["pink-brown", "vermiculated", "brown"],
+    stern: ["black"], tail: "dark-gray", bodyMarks: { "hip-patch": "white", "wing-panel": "white", tertials: "black", belly: "white" }, feet: "blue-gray",
+  }, {
+    shape: ["dabbler", "round", "short"], bill: "blue-gray", billMarks: { tip: "black" },
+    head: "gray-buff", face: { streaks: "sooty", mask: "gray-brown" }, eye: "dark-brown",
+    breast: ["pink-brown", "spotted", "brown"], flanks: ["pink-brown", "scaled", "rust"], back: ["tan", "scaled", "dark-brown"],
+    stern: ["white", "spotted", "brown"], tail: "gray-brown", bodyMarks: { belly: "white" }, feet: "blue-gray",
+  }],
+  "northern-pintail": [{
+    shape: ["pintail", "oval", "slim"], bill: "black", billMarks: { edge: "pale-blue" },
+    head: "dark-brown", face: { "neck-stripe": "white" }, eye: "dark-brown",
+    breast: ["white"], flanks: ["pale-gray", "vermiculated", "dark-gray"], back: ["gray", "vermiculated", "dark-gray"],
+    stern: ["black"], tail: "gray", bodyMarks: { "hip-patch": "cream", scapulars: "black", "tail-pin": "black", belly: "white" }, feet: "dark-gray",
+  }, {
+    shape: ["pintail", "oval", "slim"], bill: "dark-gray", billMarks: { edge: "blue-gray" },
+    head: "buff", face: { streaks: "tan", cap: "tan" }, eye: "dark-brown",
+    breast: ["pale-buff", "spotted", "brown"], flanks: ["pale-buff", "crescents", "brown"], back: ["pale-buff", "mottled", "dark-brown"],
+    stern: ["cream", "spotted", "brown"], tail: "gray-brown", bodyMarks: { speculum: "brown", "speculum-bars": "white", belly: "cream" }, feet: "dark-gray",
+  }],
+  "green-winged-teal": [{
+    shape: ["teal", "round", "short"], bill: "black",
+    head: "cinnamon", face: { "eye-patch": "green" }, eye: "dark-brown",
+    breast: ["pale-buff", "spotted", "sooty"], flanks: ["gray", "vermiculated", "dark-gray"], back: ["gray", "vermiculated", "dark-gray"],
+    stern: ["black"], tail: "gray-brown", bodyMarks: { "side-bar": "white", "stern-patch": "yellow", speculum: "green", belly: "cream" }, feet: "gray-brown",
+  }, {
+    shape: ["teal", "round", "short"], bill: "sooty",
+    head: "gray-buff", face: { streaks: "brown", cap: "dark-brown", "eye-line": "dark-brown", "cheek-line": "gray-brown" }, eye: "dark-brown",
+    breast: ["tan", "spotted", "dark-brown"], flanks: ["pale-buff", "scaled", "dark-brown"], back: ["tan", "scaled", "sooty"],
+    stern: ["gray-buff", "spotted", "dark-brown"], tail: "brown", bodyMarks: { "stern-patch": "cream", speculum: "green", "speculum-bars": "cream", belly: "cream" }, feet: "gray-brown",
+  }],
+  "blue-winged-teal": [{
+    shape: ["teal", "oval", "duck"], bill: "black",
+    head: "slate", face: { cap: "black", crescent: "white" }, eye: "dark-brown",
+    breast: ["tan", "spotted", "sooty"], flanks: ["tan", "spotted", "sooty"], back: ["buff", "scaled", "dark-brown"],
+    stern: ["black"], tail: "dark-brown", bodyMarks: { "hip-patch": "white", scapulars: "sooty", "wing-panel": "pale-blue" }, feet: "yellow",
+  }, {
+    shape: ["teal", "oval", "duck"], bill: "sooty",
+    head: "gray-buff", face: { streaks: "gray-brown", cap: "dark-brown", "eye-line": "sooty", "lore-spot": "white", chin: "white", "eye-arcs": "white" }, eye: "dark-brown",
+    breast: ["gray-buff", "spotted", "dark-brown"], flanks: ["pale-buff", "scaled", "dark-brown"], back: ["pale-buff", "scaled", "dark-brown"],
+    stern: ["gray-buff", "scaled", "brown"], tail: "brown", bodyMarks: { "wing-panel": "pale-blue" }, feet: "yellow",
+  }],
+  "cinnamon-teal": [{
+    shape: ["teal", "oval", "long"], bill: "black",
+    head: "cinnamon", face: { cap: "chestnut" }, eye: "red",
+    breast: ["cinnamon"], flanks: ["cinnamon"], back: ["rust", "scaled", "dark-brown"],
+    stern: ["black"], tail: "dark-brown", bodyMarks: { scapulars: "sooty", "wing-panel": "pale-blue" }, feet: "orange",
+  }, {
+    shape: ["teal", "oval", "long"], bill: "sooty",
+    head: "tan", face: { streaks: "brown", cap: "brown", "eye-arcs": "pale-buff" }, eye: "dark-brown",
+    breast: ["tawny", "spotted", "brown"], flanks: ["buff", "scaled", "brown"], back: ["tan", "scaled", "dark-brown"],
+    stern: ["tan", "scaled", "brown"], tail: "brown", bodyMarks: { "wing-panel": "pale-blue" }, feet: "yellow",
+  }],
+  "northern-shoveler": [{
+    shape: ["dabbler", "oval", "spoon"], bill: "black",
+    head: "dark-green", eye: "yellow",
+    breast: ["white"], flanks: ["cinnamon"], back: ["sooty"],
+    stern: ["black"], tail: "white", bodyMarks: { "hip-patch": "white", scapulars: "white", "wing-panel": "pale-blue", speculum: "green" }, feet: "orange",
+  }, {
+    shape: ["dabbler", "oval", "spoon"], bill: "gray-brown", billMarks: { edge: "orange" },
+    head: "pale-buff", face: { streaks: "brown", cap: "brown", "eye-line": "gray-brown" }, eye: "brown",
+    breast: ["buff", "mottled", "brown"], flanks: ["buff", "mottled", "brown"], back: ["buff", "scaled", "dark-brown"],
+    stern: ["pale-buff", "mottled", "brown"], tail: "cream", bodyMarks: { "wing-panel": "pale-blue", speculum: "green" }, feet: "orange",
+  }],
+  "wood-duck": [{
+    shape: ["wood-duck", "helmet", "short"], bill: "red", billMarks: { band: "white", tip: "black", "base-line": "yellow" },
+    head: "green", face: { cheek: "purple", "crest-lines": "white", bridle: "white" }, eye: "red",
+    breast: ["chestnut", "spotted", "white"], flanks: ["buff", "vermiculated", "tan"], back: ["dark-green"],
+    stern: ["chestnut"], tail: "dark-green", bodyMarks: { "second-bar": "black", "side-bar": "white", "flank-line": "white", speculum: "blue", belly: "white" }, feet: "yellow",
+  }, {
+    shape: ["wood-duck", "short-crest", "short"], bill: "dark-gray", billMarks: { nail: "black" },
+    head: "gray-brown", face: { cap: "dark-gray", teardrop: "white", chin: "white" }, eye: "dark-brown",
+    breast: ["brown", "spotted", "pale-buff"], flanks: ["gray-brown", "spotted", "cream"], back: ["dark-brown"],
+    stern: ["gray-brown"], tail: "dark-brown", bodyMarks: { speculum: "blue", "speculum-bars": "white", belly: "white" }, feet: "olive",
+  }],
+  "black-bellied-whistling-duck": [{
+    shape: ["whistling-duck", "oval", "duck"], bill: "red", billMarks: { tip: "pink" },
+    head: "gray", face: { cap: "brown", neck: "rust", "eye-ring": "white" }, eye: "dark-brown",
+    breast: ["rust"], flanks: ["black"], back: ["cinnamon"],
+    stern: ["white", "spotted", "black"], tail: "black", bodyMarks: { "wing-panel": "white" }, feet: "pink",
+  }, {
+    shape: ["whistling-duck", "oval", "duck"], bill: "dark-gray",
+    head: "gray-buff", face: { cap: "brown", neck: "tan", "eye-ring": "pale-gray" }, eye: "dark-brown",
+    breast: ["tan"], flanks: ["gray-brown", "barred", "gray-buff"], back: ["brown"],
+    stern: ["pale-gray", "spotted", "dark-gray"], tail: "sooty", bodyMarks: { "wing-panel": "pale-gray" }, feet: "gray",
+  }],
+  "fulvous-whistling-duck": [{
+    shape: ["whistling-duck", "oval", "duck"], bill: "slate", billMarks: { nail: "black" },
+    head: "tawny", face: { cap: "rust", necklace: "cream" }, eye: "dark-brown",
+    breast: ["tawny"], flanks: ["tawny"], back: ["sooty", "barred", "rust"],
+    stern: ["white"], tail: "black", bodyMarks: { "flank-plumes": "white" }, feet: "blue-gray",
+  }, {
+    shape: ["whistling-duck", "oval", "duck"], bill: "dark-gray",
+    head: "buff", face: { cap: "brown", necklace: "cream" }, eye: "dark-brown",
+    breast: ["buff"], flanks: ["buff"], back: ["dark-brown", "barred", "tan"],
+    stern: ["cream"], tail: "sooty", bodyMarks: { "flank-plumes": "cream" }, feet: "blue-gray",
+  }],
+} satisfies Record<string, PlumagePair>;

@@ -1,0 +1,137 @@
+import type { PlumagePair } from "./types";
+
+// prettier-ignore
+export const DIVERS = {
+  "canvasback": [{
+    shape: ["diver", "wedge", "wedge"], bill: "black",
+    head: "cinnamon", face: { "crown-stripe": "chestnut" }, eye: "red",
+    breast: ["black"], flanks: ["white"], back: ["white", "vermiculated", "pale-gray"],
+    stern: ["black"], tail: "sooty", bodyMarks: { wingtips: "gray-brown" }, feet: "blue-gray",
+  }, {
+    shape: ["diver", "wedge", "wedge"], bill: "black",
+    head: "tan", face: { cap: "brown", "eye-line": "pale-buff", "eye-ring": "cream" }, eye: "dark-brown",
+    breast: ["brown"], flanks: ["gray", "vermiculated", "gray-brown"], back: ["gray", "vermiculated", "gray-brown"],
+    stern: ["gray-brown"], tail: "gray-brown", feet: "blue-gray",
+  }],
+  "redhead": [{
+    shape: ["diver", "round", "duck"], bill: "blue-gray", billMarks: { band: "white", tip: "black" },
+    head: "cinnamon", eye: "yellow",
+    breast: ["black"], flanks: ["gray", "vermiculated", "dark-gray"], back: ["gray", "vermiculated", "dark-gray"],
+    stern: ["black"], tail: "sooty", bodyMarks: { belly: "white" }, feet: "dark-gray",
+  }, {
+    shape: ["diver", "round", "duck"], bill: "slate", billMarks: { band: "gray", tip: "black" },
+    head: "tan", face: { cap: "brown", "lore-spot": "buff", chin: "pale-buff", "eye-ring": "pale-buff" }, eye: "dark-brown",
+    breast: ["tan"], flanks: ["tan"], back: ["brown"],
+    stern: ["tan"], tail: "brown", bodyMarks: { speculum: "gray", belly: "cream" }, feet: "dark-gray",
+  }],
+  "ring-necked-duck": [{
+    shape: ["diver", "peaked", "duck"], bill: "slate", billMarks: { band: "white", tip: "black", "base-line": "white" },
+    head: "purple", face: { collar: "chestnut" }, eye: "yellow",
+    breast: ["black"], flanks: ["gray", "vermiculated", "pale-gray"], back: ["black"],
+    stern: ["black"], tail: "black", bodyMarks: { spur: "white", belly: "white" }, feet: "dark-gray",
+  }, {
+    shape: ["diver", "peaked", "duck"], bill: "slate", billMarks: { band: "white", tip: "black" },
+    head: "gray-buff", face: { cap: "dark-brown", "lore-spot": "cream", chin: "cream", "eye-line": "pale-gray", "eye-ring": "white" }, eye: "dark-brown",
+    breast: ["brown"], flanks: ["brown"], back: ["sooty"],
+    stern: ["brown"], tail: "dark-brown", bodyMarks: { speculum: "gray", belly: "cream" }, feet: "dark-gray",
+  }],
+  "greater-scaup": [{
+    shape: ["diver", "round", "duck"], bill: "pale-blue", billMarks: { tip: "black" },
+    head: "dark-green", eye: "yellow",
+    breast: ["black"], flanks: ["white"], back: ["pale-gray", "vermiculated", "dark-gray"],
+    stern: ["black"], tail: "sooty", bodyMarks: { speculum: "white" }, feet: "blue-gray",
+  }, {
+    shape: ["diver", "round", "duck"], bill: "blue-gray", billMarks: { tip: "black" },
+    head: "dark-brown", face: { "bill-patch": "white", "ear-spot": "gray-brown" }, eye: "yellow",
+    breast: ["brown"], flanks: ["gray-brown", "vermiculated", "gray-buff"], back: ["dark-brown", "vermiculated", "gray-brown"],
+    stern: ["dark-brown"], tail: "dark-brown", bodyMarks: { speculum: "white", belly: "white" }, feet: "blue-gray",
+  }],
+  "lesser-scaup": [{
+    shape: ["diver", "peaked", "slim"], bill: "pale-blue", billMarks: { nail: "black" },
+    head: "purple", eye: "yellow",
+    breast: ["black"], flanks: ["white", "vermiculated", "gray"], back: ["pale-gray", "vermiculated", "black"],
+    stern: ["black"], tail: "sooty", bodyMarks: { speculum: "white" }, feet: "blue-gray",
+  }, {
+    shape: ["diver", "peaked", "slim"], bill: "blue-gray", billMarks: { nail: "black" },
+    head: "dark-brown", face: { "bill-patch": "white" }, eye: "yellow",
+    breast: ["dark-brown"], flanks: ["gray-brown", "vermiculated", "gray-buff"], back: ["dark-brown", "vermiculated", "gray-brown"],
+    stern: ["dark-brown"], tail: "dark-brown", bodyMarks: { speculum: "white", belly: "white" }, feet: "blue-gray",
+  }],
+  "ruddy-duck": [{
+    shape: ["stifftail", "round", "duck"], bill: "slate",
+    head: "sooty", face: { neck: "gray-brown", cheek: "white" }, eye: "dark-brown",
+    breast: ["gray-brown", "barred", "gray-buff"], flanks: ["gray-brown", "barred", "gray-buff"], back: ["brown", "vermiculated", "dark-brown"],
+    stern: ["white"], tail: "sooty", bodyMarks: { belly: "pale-gray" }, feet: "dark-gray",
+  }, {
+    shape: ["stifftail", "round", "duck"], bill: "sooty",
+    head: "dark-brown", face: { neck: "gray-brown", cheek: "pale-buff", "cheek-line": "brown" }, eye: "dark-brown",
+    breast: ["gray-brown", "barred", "gray-buff"], flanks: ["gray-brown", "barred", "gray-buff"], back: ["dark-brown", "vermiculated", "tan"],
+    stern: ["cream"], tail: "sooty", bodyMarks: { belly: "pale-gray" }, feet: "dark-gray",
+  }],
+  "bufflehead": [{
+    shape: ["small-diver", "puffy", "stubby"], bill: "blue-gray",
+    head: "purple", face: { forehead: "dark-green", neck: "white", bonnet: "white" }, eye: "dark-brown",
+    breast: ["white"], flanks: ["white"], back: ["black"],
+    stern: ["pale-gray"], tail: "dark-gray", bodyMarks: { "wing-panel": "white" }, feet: "pink",
+  }, {
+    shape: ["small-diver", "puffy", "stubby"], bill: "dark-gray",
+    head: "sooty", face: { neck: "gray", "cheek-oval": "white" }, eye: "dark-brown",
+    breast: ["gray"], flanks: ["gray-brown"], back: ["sooty"],
+    stern: ["gray"], tail: "dark-gray", bodyMarks: { speculum: "white", belly: "white" }, feet: "dark-gray",
+  }],
+  "common-goldeneye": [{
+    shape: ["diver", "domed", "short"], bill: "black",
+    head: "dark-green", face: { neck: "white", "round-spot": "white" }, eye: "yellow",
+    breast: ["white"], flanks: ["white"], back: ["black"],
+    stern: ["black"], tail: "sooty", bodyMarks: { "back-stripes": "white" }, feet: "orange",
+  }, {
+    shape: ["diver", "domed", "short"], bill: "sooty", billMarks: { band: "yellow" },
+    head: "brown", face: { neck: "gray", collar: "white" }, eye: "cream",
+    breast: ["gray"], flanks: ["gray", "barred", "pale-gray"], back: ["dark-gray", "scaled", "dark-gray"],
+    stern: ["dark-gray"], tail: "sooty", bodyMarks: { speculum: "white", belly: "white" }, feet: "yellow",
+  }],
+  "barrows-goldeneye": [{
+    shape: ["diver", "steep", "stubby"], bill: "black",
+    head: "purple", face: { neck: "white", crescent: "white" }, eye: "yellow",
+    breast: ["white"], flanks: ["white"], back: ["black"],
+    stern: ["black"], tail: "sooty", bodyMarks: { spur: "black", "back-spots": "white" }, feet: "orange",
+  }, {
+    shape: ["diver", "steep", "stubby"], bill: "orange", billMarks: { nail: "black" },
+    head: "dark-brown", face: { neck: "gray", collar: "white" }, eye: "cream",
+    breast: ["gray"], flanks: ["gray", "barred", "pale-gray"], back: ["dark-gray", "scaled", "dark-gray"],
+    stern: ["dark-gray"], tail: "sooty", bodyMarks: { speculum: "white", belly: "white" }, feet: "yellow",
+  }],
+  "hooded-merganser": [{
+    shape: ["small-diver", "fan", "short-saw"], bill: "black",
+    head: "black", face: { fan: "white" }, eye: "yellow",
+    breast: ["white"], flanks: ["rust", "vermiculated", "chestnut"], back: ["black"],
+    stern: ["gray-brown"], tail: "sooty", bodyMarks: { "second-bar": "black", spur: "black", scapulars: "black", belly: "white" }, feet: "tan",
+  }, {
+    shape: ["small-diver", "bushy", "short-saw"], bill: "sooty", billMarks: { edge: "yellow" },
+    head: "gray-brown", face: { crest: "rust" }, eye: "brown",
+    breast: ["gray-brown"], flanks: ["gray-brown"], back: ["sooty"],
+    stern: ["gray-brown"], tail: "sooty", bodyMarks: { speculum: "white", "speculum-bars": "black", belly: "white" }, feet: "gray-brown",
+  }],
+  "common-merganser": [{
+    shape: ["merganser", "oval", "saw"], bill: "red", billMarks: { nail: "black" },
+    head: "dark-green", face: { neck: "white" }, eye: "dark-brown",
+    breast: ["white"], flanks: ["white"], back: ["black"],
+    stern: ["gray"], tail: "dark-gray", bodyMarks: { "wing-panel": "white", speculum: "white" }, feet: "red",
+  }, {
+    shape: ["merganser", "shaggy", "saw"], bill: "red", billMarks: { nail: "black" },
+    head: "rust", face: { neck: "white", chin: "white" }, eye: "dark-brown",
+    breast: ["white"], flanks: ["gray", "barred", "pale-gray"], back: ["gray"],
+    stern: ["gray"], tail: "dark-gray", bodyMarks: { speculum: "white", belly: "white" }, feet: "red",
+  }],
+  "red-breasted-merganser": [{
+    shape: ["merganser", "spiky", "saw"], bill: "red",
+    head: "dark-green", face: { neck: "white" }, eye: "red",
+    breast: ["pink-brown", "spotted", "sooty"], flanks: ["gray", "vermiculated", "dark-gray"], back: ["black"],
+    stern: ["gray"], tail: "dark-gray", bodyMarks: { spur: "black", "wing-panel": "white", belly: "white" }, feet: "red",
+  }, {
+    shape: ["merganser", "spiky", "saw"], bill: "orange",
+    head: "pink-brown", face: { cap: "brown", crest: "rust", neck: "gray-buff" }, eye: "red",
+    breast: ["gray-buff"], flanks: ["gray-brown", "barred", "gray-buff"], back: ["gray-brown", "scaled", "dark-gray"],
+    stern: ["gray-brown"], tail: "dark-gray", bodyMarks: { speculum: "white", "speculum-bars": "black", belly: "white" }, feet: "orange",
+  }],
+} satisfies Record<string, PlumagePair>;
