@@ -1,5 +1,6 @@
 import { buildEverything } from "../build/everything";
 import { provideChromium } from "../chromium";
+import { checkNative } from "../native/checkNative";
 import { runTool } from "../runTool";
 
 const CHECKS: Record<string, () => Promise<void>> = {
@@ -11,6 +12,7 @@ const CHECKS: Record<string, () => Promise<void>> = {
   },
   unit: () => runTool("vitest", ["run"]),
   screens: () => runTool("jest", []),
+  native: checkNative,
   browser: () => runTool("playwright", ["test"]),
 };
 

@@ -1,0 +1,15 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import Row from "@/components/ui/Row";
+import RowGroup from "@/components/ui/RowGroup";
+import Screen from "@/components/ui/Screen";
+
+export default function MoreScreen(): ReactElement {
+  return (
+    <Screen tab title="More">
+      <RowGroup title="This app" note="Free, with no ads. Check your state's or province's rules before you hunt.">
+        <Row icon="settings" tile="gray" title="Settings" onPress={() => router.push("/settings")} />
+      </RowGroup>
+    </Screen>
+  );
+}
