@@ -6,5 +6,6 @@ import { webRoutes } from "./web/routes";
 export function createApp(settings: Settings): Hono {
   return new Hono()
     .get("/api/health", (c) => c.json({ ok: true }))
+    .all("/api/*", (c) => c.json({ error: "There is no such call." }, 404))
     .route("/", webRoutes(path.join(settings.BUILD_DIR, "web")));
 }
