@@ -1,0 +1,4 @@
+declare module "@built/media" {
+  const media: import("./types").MediaIndex;
+  export default media;
+}
