@@ -1,0 +1,10 @@
+import type { ReactElement } from "react";
+import Text from "@/components/ui/Text";
+
+export default function StudyOnlyLine(): ReactElement {
+  return (
+    <Text kind="small" tone="muted">
+      For study only. Never play recordings while hunting.
+    </Text>
+  );
+}
