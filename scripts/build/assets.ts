@@ -1,7 +1,10 @@
+import { buildMedia } from "../media/buildMedia";
 import { buildIcons } from "./icons";
 import type { Target } from "./target";
 
 /** Everything that Metro bundles but git does not hold. */
 export async function buildAssets(target: Target): Promise<void> {
   await buildIcons();
+  const missing = await buildMedia(target);
+  if (target === "app" && missing.length > 0) console.log(`Built without: ${missing.join(", ")}.`);
 }

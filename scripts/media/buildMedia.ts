@@ -25,7 +25,9 @@ async function obtain(target: Target): Promise<Selection[]> {
 function fingerprintOf(selections: Selection[]): unknown {
   return selections.map(({ species, guide, deck, paintings, call }) => [
     species,
-    ...[guide, deck, paintings, call ? [call] : []].map((items) => items.map((item) => ({ ...item, bytes: sha256(item.bytes) }))),
+    ...[guide, deck, paintings, call ? [call] : []].map((items) =>
+      items.map((item) => ({ ...item, bytes: sha256(item.bytes) })),
+    ),
   ]);
 }
 

@@ -42,7 +42,12 @@ export async function writeBundle(outDir: string, selections: Selection[], encod
     }
     if (call) {
       const sound = await encode.call(call);
-      index.calls[species] = { asset: ship(sound), seconds: await secondsOf(sound), what: call.what, credit: sound.credit };
+      index.calls[species] = {
+        asset: ship(sound),
+        seconds: await secondsOf(sound),
+        what: call.what,
+        credit: sound.credit,
+      };
     }
     index.deckCredits[species] = deck.map(shotCredit);
   }

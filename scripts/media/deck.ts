@@ -22,8 +22,12 @@ export async function writeDeck(outDir: string, selections: Selection[], encode:
     }
   }
   const archive = await zip.generateAsync({ type: "nodebuffer", compression: "STORE" });
-  if (archive.length > MAX_BYTES) throw new Error(`The deck is ${archive.length} bytes, over its limit of ${MAX_BYTES}.`);
+  if (archive.length > MAX_BYTES)
+    throw new Error(`The deck is ${archive.length} bytes, over its limit of ${MAX_BYTES}.`);
   const version = sha256(JSON.stringify(photos)).slice(0, 12);
   await writeFile(path.join(outDir, "deck.zip"), archive);
-  await writeFile(path.join(outDir, "deck.json"), JSON.stringify({ version, bytes: archive.length, sha256: sha256(archive), photos }));
+  await writeFile(
+    path.join(outDir, "deck.json"),
+    JSON.stringify({ version, bytes: archive.length, sha256: sha256(archive), photos }),
+  );
 }

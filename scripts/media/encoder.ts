@@ -45,6 +45,8 @@ export function createEncoder(cache: Cache): Encoder {
       named(await once(encodePhoto, photo.bytes, maxWidth, photo.crop), "webp", shotCredit(photo)),
     painting: async ({ bytes, credit }) => named(await once(encodePainting, bytes), "webp", credit),
     call: async ({ bytes, window, credit }) =>
-      window ? named(await once(encodeCall, bytes, window), "mp3", { ...credit, changed: "trimmed" }) : named(bytes, "mp3", credit),
+      window
+        ? named(await once(encodeCall, bytes, window), "mp3", { ...credit, changed: "trimmed" })
+        : named(bytes, "mp3", credit),
   };
 }

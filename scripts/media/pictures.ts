@@ -6,7 +6,10 @@ const FRAME = 3 / 2;
 const TOLERANCE = 0.04;
 const WEBP = { quality: 78 };
 
-async function cut(bytes: Buffer, [left, top, right, bottom]: Crop): Promise<{ picture: Sharp; width: number; height: number }> {
+async function cut(
+  bytes: Buffer,
+  [left, top, right, bottom]: Crop,
+): Promise<{ picture: Sharp; width: number; height: number }> {
   const whole = (await sharp(bytes).metadata()).autoOrient;
   const region = {
     left: Math.floor(left * whole.width),
@@ -25,7 +28,11 @@ export async function encodePhoto(bytes: Buffer, maxWidth: number, crop: Crop = 
   const filled = picture.clone().resize(width, height);
   if (Math.abs(size.width / size.height / FRAME - 1) <= TOLERANCE) return filled.webp(WEBP).toBuffer();
   const input = await picture.resize(width, height, { fit: "inside" }).png({ compressionLevel: 0 }).toBuffer();
-  return filled.blur(width / 16).composite([{ input }]).webp(WEBP).toBuffer();
+  return filled
+    .blur(width / 16)
+    .composite([{ input }])
+    .webp(WEBP)
+    .toBuffer();
 }
 
 /** The scans are small, so they keep their size and more of their detail. */

@@ -32,7 +32,10 @@ function choosePhotos(species: SpeciesId, candidates: Candidate[]): Pick<Selecti
     take("other", () => true);
     take("other", () => true);
   }
-  return { guide, deck: rest.flatMap(({ view, ...shot }) => (view === "other" || shot.doubtful ? [] : { ...shot, view })) };
+  return {
+    guide,
+    deck: rest.flatMap(({ view, ...shot }) => (view === "other" || shot.doubtful ? [] : { ...shot, view })),
+  };
 }
 
 async function selectFor(species: SpeciesId, catalog: Catalog, source: MediaSource): Promise<Selection> {
@@ -55,7 +58,11 @@ async function selectFor(species: SpeciesId, catalog: Catalog, source: MediaSour
 }
 
 /** Picks the best of what the source can give, asking for one file at a time. */
-export async function selectMedia(catalog: Catalog, source: MediaSource, onProgress?: (share: number) => void): Promise<Selection[]> {
+export async function selectMedia(
+  catalog: Catalog,
+  source: MediaSource,
+  onProgress?: (share: number) => void,
+): Promise<Selection[]> {
   const selections: Selection[] = [];
   for (const species of SPECIES_IDS) {
     selections.push(await selectFor(species, catalog, source));

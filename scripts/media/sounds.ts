@@ -14,7 +14,9 @@ const FADE_SECONDS = 0.05;
 export async function decodeSound(bytes: Buffer): Promise<Sound> {
   const decoder = bytes.toString("latin1", 0, 4) === "OggS" ? new OggVorbisDecoder() : new MPEGDecoder();
   await decoder.ready;
-  const { channelData, sampleRate } = await (decoder instanceof MPEGDecoder ? decoder.decode(bytes) : decoder.decodeFile(bytes));
+  const { channelData, sampleRate } = await (decoder instanceof MPEGDecoder
+    ? decoder.decode(bytes)
+    : decoder.decodeFile(bytes));
   const [left = new Float32Array(), right = left] = channelData;
   const samples = left.map((sample, at) => (sample + (right[at] ?? sample)) / 2);
   decoder.free();
