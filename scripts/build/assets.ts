@@ -1,3 +1,4 @@
+import { buildMaps } from "../maps/buildMaps";
 import { buildMedia } from "../media/buildMedia";
 import { buildIcons } from "./icons";
 import type { Target } from "./target";
@@ -5,6 +6,7 @@ import type { Target } from "./target";
 /** Everything that Metro bundles but git does not hold. */
 export async function buildAssets(target: Target): Promise<void> {
   await buildIcons();
+  await buildMaps(target);
   const missing = await buildMedia(target);
   if (target === "app" && missing.length > 0) console.log(`Built without: ${missing.join(", ")}.`);
 }
