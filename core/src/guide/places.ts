@@ -19,6 +19,14 @@ export function regionName(code: string): string {
   return REGIONS[code]?.name ?? code;
 }
 
+/** The codes of the states and provinces whose postal code is the text, or with a word that starts with it. */
+export function findRegions(text: string): string[] {
+  const typed = text.trim().toLowerCase();
+  return Object.keys(REGIONS).filter(
+    (code) => code.slice(3).toLowerCase() === typed || ` ${regionName(code).toLowerCase()}`.includes(` ${typed}`),
+  );
+}
+
 /** The rows of the level table that a place covers. A state in two flyways has a row for each side. */
 function rowsOf({ flyways, region = "" }: Place): readonly string[] {
   const sides = REGIONS[region]?.flyways;
