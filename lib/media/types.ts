@@ -15,6 +15,8 @@ export type Photo<Asset = number> = {
   width: number;
   height: number;
   view: View | "flight" | "other";
+  /** Could mislead as a flash card, as when a hen's photo shows part of the drake. */
+  doubtful?: boolean;
   credit: Credit;
 };
 
@@ -23,7 +25,7 @@ export type Painting<Asset = number> = {
   width: number;
   height: number;
   subject: "wing" | "flight";
-  /** Which bird is which, from left to right. */
+  /** Which bird is which. */
   caption: string;
   credit: Credit;
 };

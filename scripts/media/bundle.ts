@@ -32,7 +32,7 @@ export async function writeBundle(outDir: string, selections: Selection[], encod
   for (const { species, guide, paintings, call, deck } of selections) {
     for (const photo of guide) {
       const [full, thumb] = await Promise.all([encode.photo(photo, PHOTO_WIDTH), encode.photo(photo, THUMB_WIDTH)]);
-      const facts = { ...(await sizeOf(full)), view: photo.label, credit: full.credit };
+      const facts = { ...(await sizeOf(full)), view: photo.label, doubtful: photo.doubtful, credit: full.credit };
       (index.photos[species] ??= []).push({ asset: ship(full), thumb: ship(thumb), ...facts });
     }
     for (const { subject, caption, ...original } of paintings) {
