@@ -17,12 +17,11 @@ const WHITE = hex("white");
 /** The side view, with a numbered pointer for each of `marks`. Whatever shows it also names it. */
 export default function BirdDrawing({ id, view, marks = [] }: Props): ReactElement {
   const tw = useTw();
-  const plumage = plumageOf(id, view);
   return (
     <View aria-hidden style={[tw`w-full bg-plate`, { aspectRatio: PLATE.width / PLATE.height }]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${PLATE.width} ${PLATE.height}`}>
-        <PaintedLayers layers={sideViewOf(plumage)} />
-        {pointersTo(plumage, marks).map(({ number, target: [x1, y1], label: [x2, y2] }) => (
+        <PaintedLayers layers={sideViewOf(id, view)} />
+        {pointersTo(plumageOf(id, view), marks).map(({ number, target: [x1, y1], label: [x2, y2] }) => (
           <G key={number}>
             <Line x1={x1} y1={y1} x2={x2} y2={y2} stroke={WHITE} strokeWidth={3.5} strokeOpacity={0.7} />
             <Line x1={x1} y1={y1} x2={x2} y2={y2} stroke={INK} strokeWidth={1.5} />

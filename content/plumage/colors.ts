@@ -25,7 +25,7 @@ export const PLUMAGE_COLORS = {
   "dark-green": "#143a2c",
   "pale-green": "#b9cf9f",
   olive: "#8f8c42",
-  purple: "#2e2442",
+  purple: "#252032",
   blue: "#3c4fa3",
   "pale-blue": "#a7c4de",
   yellow: "#e9c53b",

@@ -4,13 +4,13 @@ import type { PlumagePair } from "./types";
 export const DIVERS = {
   "canvasback": [{
     shape: ["diver", "wedge", "wedge"], bill: "black",
-    head: "cinnamon", face: { "crown-stripe": "chestnut" }, eye: "red",
+    head: "cinnamon", face: { "lore-spot": "chestnut", cap: "chestnut" }, eye: "red",
     breast: ["black"], flanks: ["white"], back: ["white", "vermiculated", "pale-gray"],
     stern: ["black"], tail: "sooty", bodyMarks: { wingtips: "gray-brown" }, feet: "blue-gray",
   }, {
     shape: ["diver", "wedge", "wedge"], bill: "black",
-    head: "tan", face: { cap: "brown", "eye-line": "pale-buff", "eye-ring": "cream" }, eye: "dark-brown",
-    breast: ["brown"], flanks: ["gray", "vermiculated", "gray-brown"], back: ["gray", "vermiculated", "gray-brown"],
+    head: "tan", face: { "eye-line": "buff", throat: "pale-buff", "eye-ring": "pale-buff" }, eye: "dark-brown",
+    breast: ["tan"], flanks: ["gray", "vermiculated", "pale-gray"], back: ["gray", "vermiculated", "pale-gray"],
     stern: ["gray-brown"], tail: "gray-brown", feet: "blue-gray",
   }],
   "redhead": [{
@@ -20,9 +20,9 @@ export const DIVERS = {
     stern: ["black"], tail: "sooty", bodyMarks: { belly: "white" }, feet: "dark-gray",
   }, {
     shape: ["diver", "round", "duck"], bill: "slate", billMarks: { band: "gray", tip: "black" },
-    head: "tan", face: { cap: "brown", "lore-spot": "buff", chin: "pale-buff", "eye-ring": "pale-buff" }, eye: "dark-brown",
+    head: "tan", face: { cap: "brown", "lore-spot": "buff", throat: "pale-buff", "eye-ring": "pale-buff" }, eye: "dark-brown",
     breast: ["tan"], flanks: ["tan"], back: ["brown"],
-    stern: ["tan"], tail: "brown", bodyMarks: { speculum: "gray", belly: "cream" }, feet: "dark-gray",
+    stern: ["tan"], tail: "brown", wingShows: ["speculum"], bodyMarks: { belly: "cream" }, feet: "dark-gray",
   }],
   "ring-necked-duck": [{
     shape: ["diver", "peaked", "duck"], bill: "slate", billMarks: { band: "white", tip: "black", "base-line": "white" },
@@ -31,36 +31,36 @@ export const DIVERS = {
     stern: ["black"], tail: "black", bodyMarks: { spur: "white", belly: "white" }, feet: "dark-gray",
   }, {
     shape: ["diver", "peaked", "duck"], bill: "slate", billMarks: { band: "white", tip: "black" },
-    head: "gray-buff", face: { cap: "dark-brown", "lore-spot": "cream", chin: "cream", "eye-line": "pale-gray", "eye-ring": "white" }, eye: "dark-brown",
+    head: "gray-brown", face: { cap: "sooty", "lore-spot": "cream", throat: "cream", "eye-line": "gray", "eye-ring": "white" }, eye: "dark-brown",
     breast: ["brown"], flanks: ["brown"], back: ["sooty"],
-    stern: ["brown"], tail: "dark-brown", bodyMarks: { speculum: "gray", belly: "cream" }, feet: "dark-gray",
+    stern: ["brown"], tail: "dark-brown", wingShows: ["speculum"], bodyMarks: { belly: "cream" }, feet: "dark-gray",
   }],
   "greater-scaup": [{
     shape: ["diver", "round", "duck"], bill: "pale-blue", billMarks: { tip: "black" },
     head: "dark-green", eye: "yellow",
     breast: ["black"], flanks: ["white"], back: ["pale-gray", "vermiculated", "dark-gray"],
-    stern: ["black"], tail: "sooty", bodyMarks: { speculum: "white" }, feet: "blue-gray",
+    stern: ["black"], tail: "sooty", wingShows: ["speculum"], feet: "blue-gray",
   }, {
     shape: ["diver", "round", "duck"], bill: "blue-gray", billMarks: { tip: "black" },
     head: "dark-brown", face: { "bill-patch": "white", "ear-spot": "gray-brown" }, eye: "yellow",
     breast: ["brown"], flanks: ["gray-brown", "vermiculated", "gray-buff"], back: ["dark-brown", "vermiculated", "gray-brown"],
-    stern: ["dark-brown"], tail: "dark-brown", bodyMarks: { speculum: "white", belly: "white" }, feet: "blue-gray",
+    stern: ["dark-brown"], tail: "dark-brown", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "blue-gray",
   }],
   "lesser-scaup": [{
     shape: ["diver", "peaked", "slim"], bill: "pale-blue", billMarks: { nail: "black" },
     head: "purple", eye: "yellow",
     breast: ["black"], flanks: ["white", "vermiculated", "gray"], back: ["pale-gray", "vermiculated", "black"],
-    stern: ["black"], tail: "sooty", bodyMarks: { speculum: "white" }, feet: "blue-gray",
+    stern: ["black"], tail: "sooty", wingShows: ["speculum"], feet: "blue-gray",
   }, {
     shape: ["diver", "peaked", "slim"], bill: "blue-gray", billMarks: { nail: "black" },
     head: "dark-brown", face: { "bill-patch": "white" }, eye: "yellow",
     breast: ["dark-brown"], flanks: ["gray-brown", "vermiculated", "gray-buff"], back: ["dark-brown", "vermiculated", "gray-brown"],
-    stern: ["dark-brown"], tail: "dark-brown", bodyMarks: { speculum: "white", belly: "white" }, feet: "blue-gray",
+    stern: ["dark-brown"], tail: "dark-brown", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "blue-gray",
   }],
   "ruddy-duck": [{
     shape: ["stifftail", "round", "duck"], bill: "slate",
     head: "sooty", face: { neck: "gray-brown", cheek: "white" }, eye: "dark-brown",
-    breast: ["gray-brown", "barred", "gray-buff"], flanks: ["gray-brown", "barred", "gray-buff"], back: ["brown", "vermiculated", "dark-brown"],
+    breast: ["gray-brown", "barred", "gray-buff"], flanks: ["gray-brown", "barred", "gray-buff"], back: ["gray-brown", "vermiculated", "dark-brown"],
     stern: ["white"], tail: "sooty", bodyMarks: { belly: "pale-gray" }, feet: "dark-gray",
   }, {
     shape: ["stifftail", "round", "duck"], bill: "sooty",
@@ -70,14 +70,14 @@ export const DIVERS = {
   }],
   "bufflehead": [{
     shape: ["small-diver", "puffy", "stubby"], bill: "blue-gray",
-    head: "purple", face: { forehead: "dark-green", neck: "white", bonnet: "white" }, eye: "dark-brown",
+    head: "purple", face: { neck: "white", bonnet: "white" }, eye: "dark-brown",
     breast: ["white"], flanks: ["white"], back: ["black"],
-    stern: ["pale-gray"], tail: "dark-gray", bodyMarks: { "wing-panel": "white" }, feet: "pink",
+    stern: ["pale-gray"], tail: "dark-gray", wingShows: ["shoulder"], feet: "pink",
   }, {
     shape: ["small-diver", "puffy", "stubby"], bill: "dark-gray",
     head: "sooty", face: { neck: "gray", "cheek-oval": "white" }, eye: "dark-brown",
-    breast: ["gray"], flanks: ["gray-brown"], back: ["sooty"],
-    stern: ["gray"], tail: "dark-gray", bodyMarks: { speculum: "white", belly: "white" }, feet: "dark-gray",
+    breast: ["gray"], flanks: ["gray"], back: ["sooty"],
+    stern: ["gray"], tail: "dark-gray", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "dark-gray",
   }],
   "common-goldeneye": [{
     shape: ["diver", "domed", "short"], bill: "black",
@@ -85,10 +85,10 @@ export const DIVERS = {
     breast: ["white"], flanks: ["white"], back: ["black"],
     stern: ["black"], tail: "sooty", bodyMarks: { "back-stripes": "white" }, feet: "orange",
   }, {
-    shape: ["diver", "domed", "short"], bill: "sooty", billMarks: { band: "yellow" },
+    shape: ["diver", "domed", "short"], bill: "sooty", billMarks: { tip: "yellow" },
     head: "brown", face: { neck: "gray", collar: "white" }, eye: "cream",
-    breast: ["gray"], flanks: ["gray", "barred", "pale-gray"], back: ["dark-gray", "scaled", "dark-gray"],
-    stern: ["dark-gray"], tail: "sooty", bodyMarks: { speculum: "white", belly: "white" }, feet: "yellow",
+    breast: ["gray"], flanks: ["gray"], back: ["gray", "scaled", "dark-gray"],
+    stern: ["dark-gray"], tail: "sooty", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "yellow",
   }],
   "barrows-goldeneye": [{
     shape: ["diver", "steep", "stubby"], bill: "black",
@@ -98,8 +98,8 @@ export const DIVERS = {
   }, {
     shape: ["diver", "steep", "stubby"], bill: "orange", billMarks: { nail: "black" },
     head: "dark-brown", face: { neck: "gray", collar: "white" }, eye: "cream",
-    breast: ["gray"], flanks: ["gray", "barred", "pale-gray"], back: ["dark-gray", "scaled", "dark-gray"],
-    stern: ["dark-gray"], tail: "sooty", bodyMarks: { speculum: "white", belly: "white" }, feet: "yellow",
+    breast: ["gray"], flanks: ["gray"], back: ["gray", "scaled", "dark-gray"],
+    stern: ["dark-gray"], tail: "sooty", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "yellow",
   }],
   "hooded-merganser": [{
     shape: ["small-diver", "fan", "short-saw"], bill: "black",
@@ -108,30 +108,30 @@ export const DIVERS = {
     stern: ["gray-brown"], tail: "sooty", bodyMarks: { "second-bar": "black", spur: "black", scapulars: "black", belly: "white" }, feet: "tan",
   }, {
     shape: ["small-diver", "bushy", "short-saw"], bill: "sooty", billMarks: { edge: "yellow" },
-    head: "gray-brown", face: { crest: "rust" }, eye: "brown",
+    head: "gray-brown", face: { crest: "rust", throat: "gray-buff" }, eye: "brown",
     breast: ["gray-brown"], flanks: ["gray-brown"], back: ["sooty"],
-    stern: ["gray-brown"], tail: "sooty", bodyMarks: { speculum: "white", "speculum-bars": "black", belly: "white" }, feet: "gray-brown",
+    stern: ["gray-brown"], tail: "sooty", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "gray-brown",
   }],
   "common-merganser": [{
     shape: ["merganser", "oval", "saw"], bill: "red", billMarks: { nail: "black" },
     head: "dark-green", face: { neck: "white" }, eye: "dark-brown",
     breast: ["white"], flanks: ["white"], back: ["black"],
-    stern: ["gray"], tail: "dark-gray", bodyMarks: { "wing-panel": "white", speculum: "white" }, feet: "red",
+    stern: ["gray"], tail: "dark-gray", wingShows: ["shoulder", "speculum"], feet: "red",
   }, {
     shape: ["merganser", "shaggy", "saw"], bill: "red", billMarks: { nail: "black" },
     head: "rust", face: { neck: "white", chin: "white" }, eye: "dark-brown",
-    breast: ["white"], flanks: ["gray", "barred", "pale-gray"], back: ["gray"],
-    stern: ["gray"], tail: "dark-gray", bodyMarks: { speculum: "white", belly: "white" }, feet: "red",
+    breast: ["white"], flanks: ["gray"], back: ["gray"],
+    stern: ["gray"], tail: "dark-gray", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "red",
   }],
   "red-breasted-merganser": [{
     shape: ["merganser", "spiky", "saw"], bill: "red",
     head: "dark-green", face: { neck: "white" }, eye: "red",
     breast: ["pink-brown", "spotted", "sooty"], flanks: ["gray", "vermiculated", "dark-gray"], back: ["black"],
-    stern: ["gray"], tail: "dark-gray", bodyMarks: { spur: "black", "wing-panel": "white", belly: "white" }, feet: "red",
+    stern: ["gray"], tail: "dark-gray", wingShows: ["shoulder"], bodyMarks: { spur: "black", belly: "white" }, feet: "red",
   }, {
     shape: ["merganser", "spiky", "saw"], bill: "orange",
-    head: "pink-brown", face: { cap: "brown", crest: "rust", neck: "gray-buff" }, eye: "red",
-    breast: ["gray-buff"], flanks: ["gray-brown", "barred", "gray-buff"], back: ["gray-brown", "scaled", "dark-gray"],
-    stern: ["gray-brown"], tail: "dark-gray", bodyMarks: { speculum: "white", "speculum-bars": "black", belly: "white" }, feet: "orange",
+    head: "pink-brown", face: { cap: "brown", crest: "rust", throat: "pale-buff" }, eye: "red",
+    breast: ["gray-buff"], flanks: ["gray-brown"], back: ["gray-brown", "scaled", "dark-gray"],
+    stern: ["gray-brown"], tail: "dark-gray", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "orange",
   }],
 } satisfies Record<string, PlumagePair>;

@@ -3,14 +3,14 @@ import type { PlumagePair } from "./types";
 // prettier-ignore
 export const SEA_DUCKS = {
   "long-tailed-duck": [{
-    shape: ["small-diver", "round", "stubby"], bill: "black", billMarks: { band: "pink" },
-    head: "white", face: { mask: "gray-buff", "cheek-patch": "dark-brown", "eye-ring": "white" }, eye: "brown",
+    shape: ["longtail", "round", "stubby"], bill: "black", billMarks: { band: "pink" },
+    head: "white", face: { mask: "gray-buff", "cheek-patch": "sooty", "eye-ring": "white" }, eye: "brown",
     breast: ["sooty"], flanks: ["pale-gray"], back: ["sooty"],
     stern: ["white"], tail: "sooty", bodyMarks: { scapulars: "white", "tail-pin": "black", belly: "white" }, feet: "blue-gray",
   }, {
     shape: ["small-diver", "round", "stubby"], bill: "slate",
     head: "white", face: { cap: "dark-brown", "cheek-patch": "brown" }, eye: "brown",
-    breast: ["gray-brown"], flanks: ["white"], back: ["tan", "scaled", "dark-brown"],
+    breast: ["gray-buff"], flanks: ["white"], back: ["brown", "scaled", "dark-brown"],
     stern: ["white"], tail: "brown", feet: "blue-gray",
   }],
   "harlequin-duck": [{
@@ -20,7 +20,7 @@ export const SEA_DUCKS = {
     stern: ["black"], tail: "black", bodyMarks: { "second-bar": "black", "side-bar": "white", scapulars: "white" }, feet: "dark-gray",
   }, {
     shape: ["small-diver", "round", "stubby"], bill: "dark-gray",
-    head: "dark-brown", face: { "lore-spot": "pale-gray", forehead: "gray-brown", "ear-spot": "white" }, eye: "dark-brown",
+    head: "dark-brown", face: { "lore-spot": "pale-gray", "brow-spot": "gray-buff", "ear-spot": "white" }, eye: "dark-brown",
     breast: ["dark-brown"], flanks: ["dark-brown"], back: ["sooty"],
     stern: ["dark-brown"], tail: "sooty", bodyMarks: { belly: "gray-buff" }, feet: "dark-gray",
   }],
@@ -31,7 +31,7 @@ export const SEA_DUCKS = {
     stern: ["black"], tail: "black", feet: "red",
   }, {
     shape: ["sea-duck", "flat", "swollen"], bill: "sooty",
-    head: "dark-brown", face: { cap: "sooty", "round-spot": "pale-gray", "ear-spot": "pale-gray" }, eye: "gray",
+    head: "dark-brown", face: { cap: "sooty", "lore-bar": "pale-buff", "ear-spot": "pale-buff" }, eye: "gray",
     breast: ["dark-brown"], flanks: ["dark-brown"], back: ["sooty"],
     stern: ["dark-brown"], tail: "sooty", bodyMarks: { belly: "gray-buff" }, feet: "orange",
   }],
@@ -39,12 +39,12 @@ export const SEA_DUCKS = {
     shape: ["sea-duck", "wedge", "knobbed"], bill: "orange", billMarks: { base: "black", knob: "black" },
     head: "black", face: { "eye-comma": "white" }, eye: "white",
     breast: ["black"], flanks: ["sooty"], back: ["black"],
-    stern: ["black"], tail: "black", bodyMarks: { speculum: "white" }, feet: "red",
+    stern: ["black"], tail: "black", wingShows: ["speculum"], feet: "red",
   }, {
     shape: ["sea-duck", "wedge", "duck"], bill: "sooty",
     head: "dark-brown", face: { "lore-spot": "gray-buff", "ear-spot": "gray-buff" }, eye: "dark-brown",
     breast: ["dark-brown"], flanks: ["dark-brown"], back: ["sooty"],
-    stern: ["dark-brown"], tail: "sooty", bodyMarks: { speculum: "white" }, feet: "rust",
+    stern: ["dark-brown"], tail: "sooty", wingShows: ["speculum"], feet: "rust",
   }],
   "black-scoter": [{
     shape: ["sea-duck", "round", "knobbed"], bill: "black", billMarks: { knob: "yellow" },
@@ -53,14 +53,14 @@ export const SEA_DUCKS = {
     stern: ["black"], tail: "black", feet: "sooty",
   }, {
     shape: ["sea-duck", "round", "slim"], bill: "sooty",
-    head: "dark-brown", face: { cheek: "gray-buff" }, eye: "dark-brown",
+    head: "dark-brown", face: { "pale-face": "gray-buff" }, eye: "dark-brown",
     breast: ["dark-brown"], flanks: ["dark-brown"], back: ["dark-brown"],
     stern: ["dark-brown"], tail: "sooty", feet: "sooty",
   }],
   "common-eider": [{
     shape: ["sea-duck", "wedge", "eider"], bill: "olive", billMarks: { nail: "cream" },
     head: "white", face: { nape: "pale-green", hood: "black" }, eye: "dark-brown",
-    breast: ["cream"], flanks: ["black"], back: ["white"],
+    breast: ["white"], flanks: ["black"], back: ["white"],
     stern: ["black"], tail: "black", bodyMarks: { "hip-patch": "white", wingtips: "black" }, feet: "olive",
   }, {
     shape: ["sea-duck", "wedge", "eider"], bill: "dark-gray", billMarks: { nail: "cream" },
@@ -72,11 +72,11 @@ export const SEA_DUCKS = {
     shape: ["sea-duck", "flat", "shield"], bill: "red", billMarks: { knob: "orange", nail: "cream" },
     head: "white", face: { cheek: "pale-green", hood: "pale-blue" }, eye: "dark-brown",
     breast: ["cream"], flanks: ["black"], back: ["black"],
-    stern: ["black"], tail: "black", bodyMarks: { "hip-patch": "white", "wing-panel": "white" }, feet: "orange",
+    stern: ["black"], tail: "black", wingShows: ["shoulder"], bodyMarks: { "hip-patch": "white", sails: "black" }, feet: "orange",
   }, {
     shape: ["sea-duck", "oval", "short"], bill: "black",
-    head: "tawny", face: { streaks: "brown", cap: "brown", "eye-ring": "pale-buff" }, eye: "dark-brown",
-    breast: ["rust", "spotted", "sooty"], flanks: ["rust", "crescents", "sooty"], back: ["tawny", "scaled", "sooty"],
-    stern: ["rust", "crescents", "sooty"], tail: "dark-brown", feet: "dark-gray",
+    head: "tan", face: { streaks: "brown", cap: "brown", "eye-ring": "buff" }, eye: "dark-brown",
+    breast: ["tan", "spotted", "dark-brown"], flanks: ["tan", "crescents", "sooty"], back: ["tan", "scaled", "sooty"],
+    stern: ["tan", "crescents", "sooty"], tail: "dark-brown", feet: "dark-gray",
   }],
 } satisfies Record<string, PlumagePair>;

@@ -3,35 +3,36 @@ import type { PlumageColor } from "./colors";
 // prettier-ignore
 export type Build =
   | "dabbler" | "teal" | "pintail" | "wood-duck" | "whistling-duck" | "diver" | "small-diver" | "stifftail"
-  | "merganser" | "sea-duck" | "goose" | "small-goose" | "long-necked-goose" | "swan";
+  | "longtail" | "merganser" | "sea-duck" | "goose" | "small-goose" | "long-necked-goose" | "swan";
 
 // prettier-ignore
 export type HeadShape =
   | "oval" | "round" | "peaked" | "wedge" | "domed" | "steep" | "puffy" | "helmet" | "short-crest" | "fan" | "bushy"
-  | "shaggy" | "spiky" | "flat";
+  | "shaggy" | "spiky" | "flat" | "long";
 
 // prettier-ignore
 export type BillShape =
-  | "duck" | "long" | "slim" | "short" | "stubby" | "spoon" | "wedge" | "saw" | "short-saw" | "swollen" | "knobbed" | "eider"
-  | "shield" | "goose" | "stubby-goose" | "swan" | "long-swan";
+  | "duck" | "long" | "slim" | "short" | "stubby" | "spoon" | "wedge" | "saw" | "short-saw" | "swollen" | "knobbed"
+  | "eider" | "shield" | "goose" | "stubby-goose" | "swan" | "long-swan";
 
 // prettier-ignore
 export type BillMark =
   | "saddle" | "tip" | "band" | "nail" | "base" | "base-line" | "edge" | "gape-spot" | "grin" | "side-spot" | "knob"
-  | "lore-spot";
+  | "lore-spot" | "spots";
 
 // prettier-ignore
 export type FaceMark =
   | "streaks" | "cap" | "crown-stripe" | "eye-line" | "eye-ring" | "eye-arcs" | "teardrop" | "eye-patch" | "mask"
   | "crescent" | "bill-patch" | "lore-spot" | "round-spot" | "ear-spot" | "cheek" | "cheek-line" | "cheek-oval"
   | "cheek-patch" | "chin" | "chinstrap" | "bridle" | "crest-lines" | "bonnet" | "fan" | "crest" | "forehead" | "nape"
-  | "hood" | "neck" | "collar" | "necklace" | "neck-stripe" | "neck-bar" | "neck-furrows" | "eye-comma";
+  | "hood" | "neck" | "collar" | "necklace" | "neck-stripe" | "neck-bar" | "neck-furrows" | "eye-comma" | "brow-spot"
+  | "lore-bar" | "throat" | "pale-face";
 
 // prettier-ignore
 export type BodyMark =
   | "side-bar" | "second-bar" | "spur" | "hip-patch" | "stern-patch" | "flank-line" | "flank-plumes" | "scapulars"
-  | "back-spots" | "back-stripes" | "wing-panel" | "speculum" | "speculum-bars" | "wingtips" | "belly" | "belly-bars"
-  | "tail-curl" | "tail-pin" | "tertials";
+  | "back-spots" | "back-stripes" | "wingtips" | "belly" | "belly-bars" | "tail-curl" | "tail-pin" | "tertials"
+  | "sails" | "tail-streak";
 
 export type Pattern = "mottled" | "crescents" | "scaled" | "barred" | "spotted" | "vermiculated";
 
@@ -53,6 +54,8 @@ export type Plumage = {
   back: Tract;
   stern: Tract;
   tail: PlumageColor;
+  /** What shows on the folded wing. Its colors come from wings.ts. */
+  wingShows?: readonly ("shoulder" | "speculum")[];
   bodyMarks?: Marks<BodyMark>;
   feet: PlumageColor;
 };

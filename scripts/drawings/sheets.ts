@@ -1,6 +1,5 @@
 // Writes contact sheets of the side views, and shuffled, numbered ones with a separate key for a blind naming test.
 // Usage: npx tsx scripts/drawings/sheets.ts [folder]
-import { plumageOf } from "@/content/plumage";
 import { GROUPS, ROSTER, SPECIES_IDS, type SpeciesId, type View } from "@/content/roster";
 import { PALETTES } from "@/lib/theme/palette";
 import { PLATE } from "@duck/core/drawings/pose";
@@ -21,8 +20,8 @@ async function writeSheet(file: string, shown: Bird[], caption: (bird: Bird, ind
   const [width, height] = [columns * PLATE.width, Math.ceil(shown.length / columns) * PLATE.height];
   const cells = shown.map((bird, index) => {
     const [x, y] = [(index % columns) * PLATE.width, Math.floor(index / columns) * PLATE.height];
-    const text = `<text x="570" y="40" text-anchor="end" font-size="22" font-family="sans-serif">${caption(bird, index)}</text>`;
-    return `<g transform="translate(${x} ${y})">${markupOf(sideViewOf(plumageOf(bird.id, bird.view)), `b${index}`)}${text}</g>`;
+    const text = `<text x="580" y="40" text-anchor="end" font-size="19" font-family="sans-serif">${caption(bird, index)}</text>`;
+    return `<g transform="translate(${x} ${y})">${markupOf(sideViewOf(bird.id, bird.view), `b${index}`)}${text}</g>`;
   });
   const size = `width="${SHEET_WIDTH}" height="${Math.round((SHEET_WIDTH * height) / width)}"`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="0 0 ${width} ${height}">${cells.join("")}</svg>`;

@@ -9,8 +9,9 @@ import { BILLS } from "./profiles";
 // prettier-ignore
 const MARKS: Record<Exclude<BillMark, "knob" | "grin" | "edge">, Sketch & { onHead?: boolean }> = {
   saddle: { sketch: "16,-20! 20,-4 36,2 50,-1 66,2 76,-14!" },
+  spots: { sketch: [oval(22, -5, 5, 2.5), oval(42, -1, 4, 2), oval(58, -4, 5, 2)].join(" | "), opacity: 0.8 },
   tip: { sketch: "82,-20! 120,-20! 120,20! 80,20!" },
-  band: { sketch: "62,-20! 84,-20! 82,20! 64,20!" },
+  band: { sketch: "68,-20! 84,-20! 82,20! 68,20!" },
   nail: { sketch: oval(99, -3, 9, 6) },
   base: { sketch: "-30,-30! 36,-30! 40,20! -30,20!" },
   "base-line": { onHead: true, sketch: "-26,-2 -25,12 -20,23 -27,31", width: 6 },
@@ -26,7 +27,7 @@ export function paintBill({ shape, bill, billMarks }: Plumage, { head, headScale
   const marks = marksIn(billMarks).flatMap(([name, color]) => {
     if (name === "knob") return [];
     if (name === "grin" || name === "edge") {
-      const width = name === "edge" ? 10 : color === "black" ? 8 : 3;
+      const width = name === "edge" ? 10 : color === "black" ? 7 : 1.6;
       return painted({ sketch: gape, width: width * headScale }, hex(color), head);
     }
     return painted(MARKS[name], hex(color), MARKS[name].onHead ? head : alongBill);

@@ -1,6 +1,6 @@
 import type { Tract } from "@/content/plumage/types";
-import { between, moved, scatter, shapes, xy, type Frame, type Point } from "./curves";
-import { edgeOf, hex, type Fade, type Stroke } from "./paint";
+import { between, moved, scatter, xy, type Frame, type Point } from "./curves";
+import { edgeOf, hex, isDark, type Stroke } from "./paint";
 
 type Edge = readonly [Point, Point, Point, Point];
 
@@ -35,11 +35,10 @@ function columnsOf(at: Frame, columns: number, rows: number): Feather[][] {
   });
 }
 
-const vane = (f: Feather): string => `M${f(-0.9, -0.7)}Q${f(0.4, -1.35)} ${f(1, 0)}Q${f(0.4, 1.35)} ${f(-0.9, 0.7)}`;
+const vane = (f: Feather): string => `M${f(-0.9, -0.6)}Q${f(0.6, -1.55)} ${f(1, 0)}Q${f(0.6, 1.55)} ${f(-0.9, 0.6)}`;
 const chevron = (f: Feather): string => `M${f(-0.3, -0.5)}L${f(0.42, 0)}L${f(-0.3, 0.5)}`;
 const crescent = (f: Feather): string => `M${f(-0.2, -0.7)}Q${f(1.3, 0)} ${f(-0.2, 0.7)}Q${f(0.5, 0)} ${f(-0.2, -0.7)}`;
-const spot = (f: Feather): string => `M${f(-0.4, 0)}C${f(0.6, -1.4)} ${f(0.6, 1.4)} ${f(-0.4, 0)}`;
-const bar = (f: Feather): string => `M${f(-0.1, -1.5)}Q${f(0.9, 0)} ${f(-0.1, 1.5)}Q${f(0.1, 0)} ${f(-0.1, -1.5)}`;
+const spot = (f: Feather): string => `M${f(-0.3, 0)}C${f(0.55, -1.45)} ${f(0.55, 1.45)} ${f(-0.3, 0)}`;
 const fringe = (f: Feather): string => `M${f(0, -0.8)}Q${f(1.4, 0)} ${f(0, 0.8)}`;
 
 function fineWaves(at: Frame): string {
@@ -53,7 +52,18 @@ function fineWaves(at: Frame): string {
   }).join("");
 }
 
-function texture([ground, pattern, inkName = ground]: Tract, patch: Patch, at: Frame): Stroke[] {
+/** Upright rows of scalloped feather tips. */
+function bars(at: Frame, count: number, steps: number): string {
+  return Array.from({ length: count * steps }, (_, index) => {
+    const [line, step] = [Math.floor(index / steps), index % steps];
+    const u = line + 0.5 + scatter(line, step) * 0.35;
+    const point = (du: number, dv: number): string => xy(at([(u + du) / count, (step + dv) / steps]));
+    return `M${point(0, -0.04)}Q${point(1.15, 0.5)} ${point(0, 1.04)}Q${point(0.45, 0.5)} ${point(0, -0.04)}`;
+  }).join("");
+}
+
+export function texture([ground, pattern, inkName = ground]: Tract, patch: Patch, body: Frame): Stroke[] {
+  const at = surface(patch, body);
   const { columns, rows } = patch;
   const ink = hex(inkName);
   const all = (draw: (feather: Feather) => string, across = columns, down = rows): string =>
@@ -69,7 +79,7 @@ function texture([ground, pattern, inkName = ground]: Tract, patch: Patch, at: F
   const scale = Math.min(1, 5.5 / rows);
   switch (pattern) {
     case "mottled":
-      return [...overlapping(4.2 * scale), { d: all(chevron), stroke: hex(ground), width: 2 * scale, opacity: 0.85 }];
+      return [...overlapping(3.6 * scale), { d: all(chevron), stroke: hex(ground), width: 1.8 * scale, opacity: 0.8 }];
     case "scaled":
       return overlapping(2.2 * scale);
     case "crescents":
@@ -77,17 +87,18 @@ function texture([ground, pattern, inkName = ground]: Tract, patch: Patch, at: F
     case "spotted":
       return [{ d: all(spot, columns + 5, rows + 1), fill: ink, opacity: 0.85 }];
     case "barred":
-      return [{ d: all(bar, columns + 8, Math.ceil(rows * 0.7)), fill: ink, opacity: 0.85 }];
+      return [
+        {
+          d: bars(at, columns + 5, rows - 2),
+          fill: ink,
+          stroke: ink,
+          width: isDark(inkName) ? 2.2 : 0.4,
+          opacity: 0.8,
+        },
+      ];
     case "vermiculated":
       return [{ d: fineWaves(at), stroke: ink, width: 1, opacity: 0.5 }, fringes];
     default:
       return [fringes];
   }
-}
-
-export function paintTract(tract: Tract, patch: Patch, body: Frame, fade?: Fade): Stroke[] {
-  return [
-    { d: shapes(patch.outline, body), fill: hex(tract[0]), fade },
-    ...texture(tract, patch, surface(patch, body)),
-  ];
 }

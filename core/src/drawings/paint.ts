@@ -2,7 +2,7 @@ import { PLUMAGE_COLORS, type PlumageColor } from "@/content/plumage/colors";
 import { lines, shapes, type Frame } from "./curves";
 
 /** Which way a fill thins out to nothing. */
-export type Fade = "outward" | "up" | "down" | "back";
+export type Fade = "outward" | "up" | "back";
 
 export type Stroke = { d: string; fill?: string; fade?: Fade; stroke?: string; width?: number; opacity?: number };
 
@@ -28,9 +28,33 @@ export function toned(color: PlumageColor, amount: number): string {
   return `#${channels.join("")}`;
 }
 
+function lightness(color: PlumageColor): number {
+  return parseInt(hex(color).slice(1, 3), 16);
+}
+
+export function isDark(color: PlumageColor): boolean {
+  return lightness(color) < 0x50;
+}
+
+const BOLD: readonly PlumageColor[] = [
+  "black",
+  "sooty",
+  "green",
+  "dark-green",
+  "purple",
+  "slate",
+  "cinnamon",
+  "chestnut",
+];
+
+/** Whether two neighboring tracts shade into each other, as browns and grays do, or meet at a sharp edge. */
+export function blends(a: PlumageColor, b: PlumageColor): boolean {
+  return !BOLD.includes(a) && !BOLD.includes(b) && Math.abs(lightness(a) - lightness(b)) < 90;
+}
+
 /** A line color that shows feather edges on this ground: lighter on a dark one, darker on a pale one. */
 export function edgeOf(color: PlumageColor): string {
-  return toned(color, parseInt(hex(color).slice(1, 3), 16) < 0x50 ? 0.17 : -0.2);
+  return toned(color, isDark(color) ? 0.17 : -0.2);
 }
 
 export function painted({ sketch, width, fade, opacity }: Sketch, color: string, frame: Frame): Stroke {
@@ -47,6 +71,5 @@ export function marksIn<Name extends string>(marks: Partial<Record<Name, Plumage
 export const FADES: Record<Fade, { line?: { x1: number; y1: number; x2: number; y2: number }; solidTo: number }> = {
   outward: { solidTo: 0.4 },
   up: { line: { x1: 0, y1: 1, x2: 0, y2: 0 }, solidTo: 0.3 },
-  down: { line: { x1: 0, y1: 0, x2: 0, y2: 1 }, solidTo: 0.6 },
-  back: { line: { x1: 0, y1: 0, x2: 1, y2: 0 }, solidTo: 0.7 },
+  back: { line: { x1: 0, y1: 0, x2: 1, y2: 0 }, solidTo: 0.55 },
 };

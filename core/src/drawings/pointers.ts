@@ -8,20 +8,17 @@ export const LABEL_RADIUS = 18;
 /** A line from a numbered disc at `label` to the `target` on the bird. */
 export type Pointer = { number: number; target: Point; label: Point };
 
-function placesOn({ shape, bodyMarks = {} }: Plumage): Partial<Record<string, [target: Point, label: Point]>> {
+function placesOn({
+  shape,
+  wingShows = [],
+  bodyMarks = {},
+}: Plumage): Partial<Record<string, [target: Point, label: Point]>> {
   const { body, head, neck } = poseOf(shape);
   const bill = head(between([-24, 16], BILLS[shape[2]].tip, 0.6));
   const foot: Point = [body([320, 312])[0], PLATE.ground - 2];
   const tail = body(BUILDS[shape[0]].tail === "low" ? [518, 243] : [520, 214]);
-  const wing = body(
-    bodyMarks["wing-panel"]
-      ? [300, 213]
-      : bodyMarks.speculum
-        ? [376, 226]
-        : bodyMarks.wingtips
-          ? [468, 206]
-          : [340, 214],
-  );
+  const wing = body(bodyMarks.wingtips ? [470, 206] : [340, 214]);
+  const patch = wingShows[0] && body(wingShows[0] === "shoulder" ? [300, 210] : [378, 222]);
   const from = (target: Point, dx: number, dy: number): [Point, Point] => [target, moved(target, dx, dy)];
   return {
     bill: from(bill, -34, -52),
@@ -33,7 +30,7 @@ function placesOn({ shape, bodyMarks = {} }: Plumage): Partial<Record<string, [t
     flank: from(body([262, 258]), -72, 82),
     belly: from(body([264, 300]), -28, 58),
     back: from(body([300, 180]), 18, -58),
-    wing: from(wing, 40, -80),
+    wing: from(patch ?? wing, 40, -80),
     stern: from(body([466, 250]), 30, 62),
     tail: from(tail, 26, -62),
     feet: from(foot, 72, -2),

@@ -16,7 +16,7 @@ export type Pose = {
   headOutline: string;
 };
 
-const BACK = "214,163 240,170 290,165 360,173 430,195";
+const BACK = "216,160 246,168 294,165 360,173 430,195";
 const UNDERSIDE = "466,268 415,294 340,312 260,311 190,292 143,257 128,216";
 
 /** Stands the bird on the plate, facing left. */
@@ -26,7 +26,7 @@ export function poseOf([build, headShape]: Plumage["shape"]): Pose {
     left + (x - 128) * size[0],
     PLATE.ground - leg + (y - 312) * size[1] + (x - 300) * slope * size[0],
   ];
-  const [baseFront, baseBack] = [body([145, 178]), body([214, 163])];
+  const [baseFront, baseBack] = [body([145, 178]), body([216, 160])];
   const head: Frame = ([x, y]) => moved(baseFront, eye[0] + x * headScale, eye[1] + y * headScale);
   const [throat, nape] = [head([7, 52]), head([54, 44])];
   const [bow, waist] = neck;

@@ -1,17 +1,20 @@
-import type { Plumage } from "@/content/plumage";
+import { plumageOf, type Plumage } from "@/content/plumage";
+import { wingOf, type Wing } from "@/content/plumage/wings";
+import type { SpeciesId, View } from "@/content/roster";
 import { paintBill } from "./bill";
-import { paintBody, paintLegs } from "./body";
+import { paintBody } from "./body";
 import { paintEye, paintHead } from "./head";
+import { paintLegs } from "./legs";
 import type { Layer } from "./paint";
-import { PLATE, poseOf } from "./pose";
+import { poseOf } from "./pose";
 
 const drawn = new WeakMap<Plumage, Layer[]>();
 
-function draw(plumage: Plumage): Layer[] {
+function draw(plumage: Plumage, wing: Wing): Layer[] {
   const pose = poseOf(plumage.shape);
   return [
-    paintLegs(plumage, pose, PLATE.ground),
-    ...paintBody(plumage, pose),
+    paintLegs(plumage, pose),
+    ...paintBody(plumage, wing, pose),
     ...paintHead(plumage, pose),
     ...paintBill(plumage, pose),
     paintEye(plumage, pose),
@@ -19,8 +22,9 @@ function draw(plumage: Plumage): Layer[] {
 }
 
 /** The standing bird, as layers of paths from back to front. */
-export function sideViewOf(plumage: Plumage): Layer[] {
-  const layers = drawn.get(plumage) ?? draw(plumage);
+export function sideViewOf(id: SpeciesId, view: View): Layer[] {
+  const plumage = plumageOf(id, view);
+  const layers = drawn.get(plumage) ?? draw(plumage, wingOf(id, view));
   drawn.set(plumage, layers);
   return layers;
 }
