@@ -5,13 +5,11 @@ import Chip from "@/components/ui/Chip";
 import Text from "@/components/ui/Text";
 import { FLYWAY_NAMES, FLYWAYS } from "@/content/flyways";
 import { useTw } from "@/hooks/useTheme";
-import { useTextScale } from "@/lib/platform/textSize";
 import { home, useHome } from "@/stores/home";
 import FlywayMap from "./FlywayMap";
 
 export default function FlywayPicker(): ReactElement {
   const tw = useTw();
-  const scale = useTextScale();
   const { phase, value: place } = useHome();
   return (
     <View style={tw`gap-3`}>
@@ -22,13 +20,14 @@ export default function FlywayPicker(): ReactElement {
         {FLYWAYS.map((flyway) => {
           const selected = place.flyways.includes(flyway);
           return (
-            <Chip
-              key={flyway}
-              label={FLYWAY_NAMES[flyway]}
-              selected={selected}
-              onPress={() => void home.update((saved) => withFlyway(saved, flyway, !selected))}
-              style={[tw`grow max-w-full`, { flexBasis: 140 * scale }]}
-            />
+            <View key={flyway} style={tw`grow min-w-[44%] max-w-full`}>
+              <Chip
+                label={FLYWAY_NAMES[flyway]}
+                selected={selected}
+                onPress={() => void home.update((saved) => withFlyway(saved, flyway, !selected))}
+                style={tw`px-1.5`}
+              />
+            </View>
           );
         })}
       </View>

@@ -21,7 +21,8 @@ export default function Legend({ shades, region }: { shades: Shade[]; region?: s
   entries.push({ name: "Flyway line", mark: <Path d="M2 20h36" stroke={colors.flywayLine} strokeWidth={4} /> });
   if (region) entries.push({ name: regionName(region), mark: <Circle cx={20} cy={20} r={9} fill={palette.ink} /> });
   return (
-    <View style={tw`flex-row flex-wrap gap-x-4 gap-y-1.5`}>
+    // Room for two lines, so that the months under it stay put when the legend gets shorter.
+    <View style={tw`flex-row flex-wrap content-center gap-x-4 gap-y-1.5 min-h-12`}>
       {entries.map(({ name, mark }) => (
         <View key={name} style={tw`flex-row items-center gap-1.5 max-w-full`}>
           <Svg width={20} height={20} viewBox="0 0 40 40">

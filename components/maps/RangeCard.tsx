@@ -30,22 +30,22 @@ export default function RangeCard({ id }: { id: SpeciesId }): ReactElement {
   const levels = here ? MONTHS.map((_, index) => levelAt(id, place, index)) : undefined;
   return (
     <Card title="Range">
-      <View>
+      <View style={tw`-mx-4`}>
         <RangeMap
           label={`Range map of the ${name}${when}`}
           layers={layers}
           offshore={group === "sea-duck" || id === "brant"}
           region={place.region}
         />
-        <View aria-hidden style={tw`absolute left-3 bottom-2.5`}>
+        <View aria-hidden style={tw`absolute left-4 bottom-2.5`}>
           <Text kind="tab">{month === undefined ? "Whole year" : MONTHS[month]}</Text>
           <Text kind="tab" tone="muted">
             Approximate
           </Text>
         </View>
       </View>
-      <MonthStrip month={month} onChange={setMonth} levels={levels} />
       <Legend shades={legend} region={place.region} />
+      <MonthStrip month={month} onChange={setMonth} levels={levels} />
       <View style={tw`-mx-4 border-t border-b border-line`}>
         <Row
           title={here ? `In ${here}` : "Where I hunt"}
@@ -68,8 +68,8 @@ export default function RangeCard({ id }: { id: SpeciesId }): ReactElement {
         ))}
       </View>
       <Text kind="caption" tone="muted" style={tw`font-normal`}>
-        Approximate, and modeled from birders’ reports, so a blank in the far north may only mean that nobody looked.
-        Flyway lines are not legal boundaries. {CREDIT}
+        Modeled from birders’ reports, so a blank in the far north may only mean that nobody looked. Flyway lines are
+        not legal boundaries. {CREDIT}
       </Text>
     </Card>
   );

@@ -2,7 +2,6 @@ import { BASE_MAP } from "@built/maps";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
-import { useTw } from "@/hooks/useTheme";
 import { FRAME } from "@/lib/maps/atlas";
 import type { RangePicture } from "@/lib/maps/layers";
 import HomeDot from "./HomeDot";
@@ -18,7 +17,6 @@ type Props = {
 };
 
 export default function RangeMap({ label, layers, offshore, region }: Props): ReactElement {
-  const tw = useTw();
   const colors = useMapColors();
   const water = `M0 0H${FRAME.width}V${FRAME.height}H0z${BASE_MAP.land}${BASE_MAP.lakes}`;
   const waterOnTop = <Path d={water} fill={colors.water} fillRule="evenodd" />;
@@ -27,10 +25,7 @@ export default function RangeMap({ label, layers, offshore, region }: Props): Re
       accessible
       role="img"
       aria-label={label}
-      style={[
-        tw`rounded-xl overflow-hidden`,
-        { aspectRatio: FRAME.width / FRAME.height, backgroundColor: colors.water },
-      ]}
+      style={{ aspectRatio: FRAME.width / FRAME.height, backgroundColor: colors.water }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${FRAME.width} ${FRAME.height}`}>
         <Path d={BASE_MAP.land + BASE_MAP.lakes} fill={colors.land} fillRule="evenodd" />

@@ -14,14 +14,14 @@ export function levelWord(level: number): string {
   return level >= LEVEL.rare ? "rare" : "not expected";
 }
 
-/** Such as "all year", or "October to April and June". `months` has twelve entries, January first. */
+/** Such as "all year", or "October to April and in June". `months` has twelve entries, January first. */
 export function monthsInWords(months: boolean[]): string {
   if (months.every(Boolean)) return "all year";
   const spans = months.flatMap((on, first) => {
     if (!on || months[(first + 11) % 12]) return [];
     let last = first;
     while (months[(last + 1) % 12]) last = (last + 1) % 12;
-    return last === first ? MONTHS[first]! : `${MONTHS[first]} to ${MONTHS[last]}`;
+    return last === first ? `in ${MONTHS[first]}` : `${MONTHS[first]} to ${MONTHS[last]}`;
   });
   return listInWords(spans);
 }
@@ -33,9 +33,9 @@ export function timingInWords(levels: number[]): string {
   const atLeast = (level: number): string => monthsInWords(levels.map((one) => one >= level));
   if (peak < LEVEL.uncommon) return `Rare, ${atLeast(LEVEL.rare)}.`;
   const present = atLeast(LEVEL.uncommon);
-  if (peak < LEVEL.common) return `In small numbers or only in places, ${present}.`;
-  const common = atLeast(LEVEL.common);
-  return common === present ? `Common ${common}.` : `Common ${common}. Some are around ${present}.`;
+  if (peak < LEVEL.regular) return `Uncommon, ${present}.`;
+  const [word, best] = peak < LEVEL.common ? ["Regular", atLeast(LEVEL.regular)] : ["Common", atLeast(LEVEL.common)];
+  return best === present ? `${word}, ${best}.` : `${word}, ${best}. Some are around ${present}.`;
 }
 
 export function coverageInWords(coverage: Coverage): string {
