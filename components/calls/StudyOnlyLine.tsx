@@ -4,7 +4,7 @@ import Text from "@/components/ui/Text";
 export default function StudyOnlyLine(): ReactElement {
   return (
     <Text kind="small" tone="muted">
-      For study only. Never play recordings while hunting.
+      For study only. Never hunt with a recording.
     </Text>
   );
 }

@@ -3,13 +3,14 @@ import { expect, test } from "../support/fixtures";
 import { gloveWalk } from "../support/glove";
 import { installThenGoOffline } from "../support/offline";
 
-/** expo-audio keeps its elements out of the document, so they are noted as they play. */
+/** expo-audio keeps its elements out of the document, so they are noted as they play, and slowed to outlast a test. */
 async function listenIn(page: Page) {
   await page.addInitScript(() => {
     const { play } = HTMLMediaElement.prototype;
     window.played = new Set();
     HTMLMediaElement.prototype.play = function () {
       window.played.add(this);
+      this.playbackRate = 0.1;
       return play.call(this);
     };
   });
@@ -33,7 +34,7 @@ test.describe("with no signal", () => {
     for (const [index, row] of rows.entries()) {
       await row.click();
       await page.waitForFunction((nth) => [...window.played][nth]?.currentTime > 0, index);
-      expect((await sounding(page)).length).toBeLessThanOrEqual(1);
+      expect((await sounding(page)).length).toBe(1);
     }
   });
 });
@@ -43,19 +44,32 @@ test("failure case 2: a call pauses, resumes, ends, and plays again", async ({ p
   await page.goto("/calls");
   const play = page.getByRole("button", { name: /^Play Mallard/ });
   await play.click();
-  await expect.poll(() => sounding(page), { intervals: [50] }).toHaveLength(1);
+  await expect.poll(() => sounding(page)).toHaveLength(1);
   expect(await page.evaluate(() => navigator.mediaSession.metadata?.title)).toBe("Mallard");
 
   await page.getByRole("button", { name: "Pause", exact: true }).click();
   expect(await sounding(page)).toEqual([]);
   await page.getByRole("button", { name: "Resume" }).click();
-  await expect(page.getByRole("progressbar")).toBeHidden({ timeout: 90_000 });
+  await expect.poll(() => sounding(page)).toHaveLength(1);
+  await page.evaluate(() => window.played.forEach((one) => (one.playbackRate = 4)));
+  await expect(page.getByRole("progressbar")).toBeHidden();
 
   await play.click();
-  await expect.poll(() => sounding(page), { intervals: [50] }).toHaveLength(1);
+  await expect.poll(() => sounding(page)).toHaveLength(1);
+});
+
+test("a call that is paused while it loads stays quiet", async ({ page }) => {
+  await listenIn(page);
+  await page.route(/\.(mp3|m4a)/, () => {});
+  await page.goto("/calls");
+  await page.getByRole("button", { name: /^Play Mallard/ }).click();
+  await page.getByRole("button", { name: /^Pause Mallard/ }).click();
+  await expect(page.getByRole("button", { name: "Resume" })).toBeVisible();
+  expect(await page.evaluate(() => [...window.played].map((one) => one.paused))).toEqual([true]);
 });
 
 gloveWalk("Calls", async ({ page, check }) => {
+  await listenIn(page);
   await page.goto("/calls");
   const play = page.getByRole("button", { name: /^Play Mallard/ });
   await expect(play).toBeVisible();

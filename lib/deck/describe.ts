@@ -8,7 +8,7 @@ const PROBLEMS: Record<Extract<Download, { phase: "failed" }>["problem"], string
   storage: "This device could not store the deck. Free some space, then try again.",
 };
 
-const megabytes = (bytes: number): string => `${Math.max(0.1, bytes / 1e6).toFixed(1)} MB`;
+const megabytes = (bytes: number): string => `${Math.max(0.1, bytes / 1e6).toFixed(1)}\u00a0MB`;
 
 type Words = { status: string; detail: string };
 

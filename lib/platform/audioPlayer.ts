@@ -1,0 +1,3 @@
+import { createAudioPlayer, type AudioPlayer, type AudioPlayerOptions } from "expo-audio";
+
+export const createEmptyPlayer = (options: AudioPlayerOptions): AudioPlayer => createAudioPlayer(null, options);
