@@ -8,7 +8,8 @@ import { GROUP_NAMES } from "./groups";
 type Props = { hidden: Match[]; group: Group; onShow(): void };
 
 export default function HiddenMatches({ hidden, group, onShow }: Props): ReactElement {
-  const what = hidden.length === 1 ? ROSTER[hidden[0].id].name : `${hidden.length} matches`;
+  const [first, second] = hidden;
+  const what = first && !second ? ROSTER[first.id].name : `${hidden.length} matches`;
   return (
     <Notice mood="info" text={`The ${GROUP_NAMES[group].one} filter hides ${what}.`}>
       <Button look="plain" label="Show all groups" onPress={onShow} />

@@ -48,7 +48,7 @@ function spelledRight(words: string[]): Term[] {
 
 /** Reads "mallard dra" as "mallard", so that the bird stays while "drake" is being typed. */
 function withoutUnfinishedView(words: string[]): Term[] {
-  const last = words[words.length - 1];
+  const last = words.at(-1) ?? "";
   const unfinished = words.length > 1 && [...VIEW_WORDS.keys()].some((word) => word.startsWith(last));
   return unfinished ? spelledRight(words.slice(0, -1)) : [];
 }
