@@ -6,6 +6,7 @@ import { writeBundle } from "./bundle";
 import { CACHE_DIR, openCache } from "./cache";
 import { CATALOG } from "./catalog";
 import { writeDeck } from "./deck";
+import { downloadSource } from "./download";
 import { createEncoder } from "./encoder";
 import { mirrorSource } from "./mirror";
 import { sha256 } from "./original";
@@ -13,10 +14,21 @@ import { missingFrom, selectMedia, type Selection } from "./selection";
 import { standIns } from "./standIns";
 
 const DEFAULT_MIRROR = "../shared/media";
+const BAR_WIDTH = 30;
+
+function showProgress(share: number): void {
+  if (!process.stdout.isTTY) return;
+  const bar = "#".repeat(Math.round(share * BAR_WIDTH)).padEnd(BAR_WIDTH, "-");
+  process.stdout.write(`Photos and calls [${bar}] ${Math.round(share * 100)}%${share < 1 ? "\r" : "\n"}`);
+}
 
 async function obtain(target: Target): Promise<Selection[]> {
   const mirror = process.env.MEDIA_MIRROR || DEFAULT_MIRROR;
-  if (existsSync(mirror) || target === "app") return selectMedia(CATALOG, mirrorSource(mirror));
+  if (existsSync(mirror)) return selectMedia(CATALOG, mirrorSource(mirror));
+  if (target === "app") {
+    const source = downloadSource(CATALOG, { cache: openCache(path.join(CACHE_DIR, "downloads")) });
+    return selectMedia(CATALOG, source, showProgress);
+  }
   const { catalog, source } = standIns(CATALOG);
   return selectMedia(catalog, source);
 }
