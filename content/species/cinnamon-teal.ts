@@ -8,7 +8,7 @@ export const cinnamonTeal: Species = {
   voice: "The drake gives a dry, low chatter. The hen has a soft quack.",
   wing: "The same as a blue-winged teal's: powder-blue shoulder, with a white bar and green patch on drakes.",
   autumn:
-    "Early drakes look like warm-toned hens with red eyes. Hens and young often cannot be told from blue-winged teal.",
+    "Drakes can look like warm-toned hens until January, but adults keep the red eye. Hens and young often cannot be told from blue-winged teal.",
   marks: {
     drake: [
       { part: "flank", text: "Deep cinnamon-red head and body" },

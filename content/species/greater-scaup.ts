@@ -13,14 +13,14 @@ export const greaterScaup: Species = {
     drake: [
       { part: "wing", text: "White stripe runs well into the outer flight feathers" },
       { part: "head", text: "Rounded dark head, highest near the front" },
-      { part: "bill", text: "Broad blue bill with a wide black nail" },
+      { part: "bill", text: "Broad blue bill with a wide black nail at the tip" },
       { part: "back", text: "Pale gray back over white sides" },
     ],
     hen: [
       { part: "wing", text: "White stripe runs well into the outer flight feathers" },
       { part: "face", text: "Sharp white patch around the base of the bill" },
       { part: "head", text: "Rounded brown head with a yellow eye" },
-      { part: "bill", text: "Broad blue-gray bill with a wide black nail" },
+      { part: "bill", text: "Broad blue-gray bill with a wide black nail at the tip" },
     ],
   },
 };

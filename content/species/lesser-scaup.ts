@@ -13,14 +13,14 @@ export const lesserScaup: Species = {
     drake: [
       { part: "wing", text: "White stripe stops halfway out, then turns gray" },
       { part: "head", text: "Dark head with a small peak at the rear" },
-      { part: "bill", text: "Blue bill with a narrow black nail" },
+      { part: "bill", text: "Blue bill with a narrow black nail at the tip" },
       { part: "back", text: "Barred gray back over whitish sides" },
     ],
     hen: [
       { part: "wing", text: "White stripe stops halfway out, then turns gray" },
       { part: "face", text: "Sharp white patch around the base of the bill" },
       { part: "head", text: "Dark brown head with a small rear peak and a yellowish eye" },
-      { part: "bill", text: "Blue-gray bill with a narrow black nail" },
+      { part: "bill", text: "Blue-gray bill with a narrow black nail at the tip" },
     ],
   },
 };
