@@ -9,7 +9,7 @@ import { useTw } from "@/hooks/useTheme";
 export default function CreditRow({ title, note, credit }: CreditedWork): ReactElement {
   const tw = useTw();
   return (
-    <View style={tw`px-4 pt-3`}>
+    <View style={tw`px-4 pt-3 pb-2`}>
       <Text kind="label">{title}</Text>
       {note !== undefined && <Text kind="small">{note}</Text>}
       <View style={tw`flex-row flex-wrap items-center gap-x-3`}>
