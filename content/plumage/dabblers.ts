@@ -42,7 +42,7 @@ export const DABBLERS = {
     stern: ["black"], tail: "gray", wingShows: ["speculum"], bodyMarks: { scapulars: "tan", tertials: "gray", belly: "white" }, feet: "yellow",
   }, {
     shape: ["dabbler", "round", "slim"], bill: "sooty", billMarks: { edge: "orange" },
-    head: "gray-buff", face: { streaks: "brown", cap: "brown", "eye-line": "brown" }, eye: "dark-brown",
+    head: "pale-buff", face: { streaks: "brown", cap: "gray-brown", "eye-line": "gray-brown" }, eye: "dark-brown",
     breast: ["buff", "mottled", "dark-brown"], flanks: ["buff", "mottled", "dark-brown"], back: ["tan", "mottled", "dark-brown"],
     stern: ["pale-buff", "mottled", "brown"], tail: "gray-brown", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "yellow",
   }],
@@ -65,29 +65,29 @@ export const DABBLERS = {
   }, {
     shape: ["pintail", "oval", "slim"], bill: "dark-gray",
     head: "tan", face: { streaks: "brown", throat: "buff" }, eye: "dark-brown",
-    breast: ["buff", "mottled", "brown"], flanks: ["pale-buff", "mottled", "brown"], back: ["pale-buff", "mottled", "dark-brown"],
+    breast: ["buff", "mottled", "brown"], flanks: ["buff", "mottled", "brown"], back: ["pale-buff", "mottled", "dark-brown"],
     stern: ["pale-buff", "mottled", "brown"], tail: "gray-brown", wingShows: ["speculum"], bodyMarks: { belly: "cream" }, feet: "dark-gray",
   }],
   "green-winged-teal": [{
     shape: ["teal", "round", "short"], bill: "black",
     head: "cinnamon", face: { "eye-patch": "green" }, eye: "dark-brown",
-    breast: ["pale-buff", "spotted", "sooty"], flanks: ["gray", "vermiculated", "dark-gray"], back: ["gray", "vermiculated", "dark-gray"],
+    breast: ["pale-buff", "flecked", "sooty"], flanks: ["gray", "vermiculated", "dark-gray"], back: ["gray", "vermiculated", "dark-gray"],
     stern: ["black"], tail: "gray-brown", wingShows: ["speculum"], bodyMarks: { "side-bar": "white", "stern-patch": "yellow", belly: "cream" }, feet: "gray-brown",
   }, {
     shape: ["teal", "round", "short"], bill: "sooty",
     head: "gray-buff", face: { streaks: "brown", cap: "dark-brown", "eye-line": "dark-brown", "cheek-line": "gray-brown" }, eye: "dark-brown",
-    breast: ["tan", "spotted", "dark-brown"], flanks: ["pale-buff", "scaled", "dark-brown"], back: ["tan", "scaled", "sooty"],
+    breast: ["tan", "mottled", "dark-brown"], flanks: ["buff", "scaled", "dark-brown"], back: ["tan", "scaled", "sooty"],
     stern: ["tan", "mottled", "dark-brown"], tail: "brown", wingShows: ["speculum"], bodyMarks: { "tail-streak": "cream", belly: "cream" }, feet: "gray-brown",
   }],
   "blue-winged-teal": [{
     shape: ["teal", "oval", "duck"], bill: "black",
     head: "slate", face: { cap: "black", crescent: "white" }, eye: "dark-brown",
-    breast: ["tan", "spotted", "sooty"], flanks: ["tan", "spotted", "sooty"], back: ["buff", "scaled", "dark-brown"],
+    breast: ["tan", "flecked", "sooty"], flanks: ["tan", "spotted", "sooty"], back: ["buff", "scaled", "dark-brown"],
     stern: ["black"], tail: "dark-brown", wingShows: ["shoulder", "speculum"], bodyMarks: { "hip-patch": "white", scapulars: "sooty" }, feet: "yellow",
   }, {
     shape: ["teal", "oval", "duck"], bill: "sooty",
     head: "gray-buff", face: { streaks: "gray-brown", cap: "dark-brown", "eye-line": "sooty", "lore-spot": "white", throat: "white", "eye-arcs": "white" }, eye: "dark-brown",
-    breast: ["gray-buff", "spotted", "dark-brown"], flanks: ["pale-buff", "scaled", "dark-brown"], back: ["pale-buff", "scaled", "dark-brown"],
+    breast: ["gray-buff", "mottled", "dark-brown"], flanks: ["gray-buff", "scaled", "dark-brown"], back: ["pale-buff", "scaled", "dark-brown"],
     stern: ["gray-buff", "scaled", "brown"], tail: "brown", wingShows: ["shoulder", "speculum"], feet: "yellow",
   }],
   "cinnamon-teal": [{
@@ -115,12 +115,12 @@ export const DABBLERS = {
   "wood-duck": [{
     shape: ["wood-duck", "helmet", "short"], bill: "red", billMarks: { band: "white", tip: "black", "base-line": "yellow" },
     head: "dark-green", face: { "crown-stripe": "green", cheek: "purple", "crest-lines": "white", bridle: "white" }, eye: "red",
-    breast: ["chestnut", "spotted", "white"], flanks: ["buff", "vermiculated", "tan"], back: ["dark-green"],
+    breast: ["chestnut", "flecked", "white"], flanks: ["buff", "vermiculated", "tan"], back: ["dark-green"],
     stern: ["chestnut"], tail: "dark-green", wingShows: ["speculum"], bodyMarks: { "second-bar": "black", "side-bar": "white", "flank-line": "white", belly: "white" }, feet: "yellow",
   }, {
     shape: ["wood-duck", "short-crest", "short"], bill: "dark-gray", billMarks: { nail: "black" },
     head: "gray-brown", face: { cap: "dark-gray", teardrop: "white", throat: "white" }, eye: "dark-brown",
-    breast: ["brown", "spotted", "pale-buff"], flanks: ["gray-brown", "spotted", "cream"], back: ["dark-brown"],
+    breast: ["brown", "flecked", "pale-buff"], flanks: ["brown", "spotted", "pale-buff"], back: ["dark-brown"],
     stern: ["gray-brown"], tail: "dark-brown", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "olive",
   }],
   "black-bellied-whistling-duck": [{

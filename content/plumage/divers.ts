@@ -10,7 +10,7 @@ export const DIVERS = {
   }, {
     shape: ["diver", "wedge", "wedge"], bill: "black",
     head: "tan", face: { "eye-line": "buff", throat: "pale-buff", "eye-ring": "pale-buff" }, eye: "dark-brown",
-    breast: ["tan"], flanks: ["gray", "vermiculated", "pale-gray"], back: ["gray", "vermiculated", "pale-gray"],
+    breast: ["gray-brown"], flanks: ["gray", "vermiculated", "pale-gray"], back: ["gray", "vermiculated", "pale-gray"],
     stern: ["gray-brown"], tail: "gray-brown", feet: "blue-gray",
   }],
   "redhead": [{
@@ -30,7 +30,7 @@ export const DIVERS = {
     breast: ["black"], flanks: ["gray", "vermiculated", "pale-gray"], back: ["black"],
     stern: ["black"], tail: "black", bodyMarks: { spur: "white", belly: "white" }, feet: "dark-gray",
   }, {
-    shape: ["diver", "peaked", "duck"], bill: "slate", billMarks: { band: "white", tip: "black" },
+    shape: ["diver", "peaked", "duck"], bill: "dark-gray", billMarks: { band: "pale-gray", tip: "black" },
     head: "gray-brown", face: { cap: "sooty", "lore-spot": "cream", throat: "cream", "eye-line": "gray", "eye-ring": "white" }, eye: "dark-brown",
     breast: ["brown"], flanks: ["brown"], back: ["sooty"],
     stern: ["brown"], tail: "dark-brown", wingShows: ["speculum"], bodyMarks: { belly: "cream" }, feet: "dark-gray",
@@ -58,14 +58,14 @@ export const DIVERS = {
     stern: ["dark-brown"], tail: "dark-brown", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "blue-gray",
   }],
   "ruddy-duck": [{
-    shape: ["stifftail", "round", "duck"], bill: "slate",
-    head: "sooty", face: { neck: "gray-brown", cheek: "white" }, eye: "dark-brown",
+    shape: ["stifftail", "round", "duck"], bill: "dark-gray",
+    head: "sooty", face: { cheek: "white", neck: "gray-brown" }, eye: "dark-brown",
     breast: ["gray-brown", "barred", "gray-buff"], flanks: ["gray-brown", "barred", "gray-buff"], back: ["gray-brown", "vermiculated", "dark-brown"],
     stern: ["white"], tail: "sooty", bodyMarks: { belly: "pale-gray" }, feet: "dark-gray",
   }, {
     shape: ["stifftail", "round", "duck"], bill: "sooty",
-    head: "dark-brown", face: { neck: "gray-brown", cheek: "pale-buff", "cheek-line": "brown" }, eye: "dark-brown",
-    breast: ["gray-brown", "barred", "gray-buff"], flanks: ["gray-brown", "barred", "gray-buff"], back: ["dark-brown", "vermiculated", "tan"],
+    head: "dark-brown", face: { cheek: "pale-buff", "cheek-line": "brown", neck: "gray-brown" }, eye: "dark-brown",
+    breast: ["gray-brown", "barred", "gray-buff"], flanks: ["gray-brown", "barred", "gray-buff"], back: ["brown", "scaled", "dark-brown"],
     stern: ["cream"], tail: "sooty", bodyMarks: { belly: "pale-gray" }, feet: "dark-gray",
   }],
   "bufflehead": [{
@@ -107,9 +107,9 @@ export const DIVERS = {
     breast: ["white"], flanks: ["rust", "vermiculated", "chestnut"], back: ["black"],
     stern: ["gray-brown"], tail: "sooty", bodyMarks: { "second-bar": "black", spur: "black", scapulars: "black", belly: "white" }, feet: "tan",
   }, {
-    shape: ["small-diver", "bushy", "short-saw"], bill: "sooty", billMarks: { edge: "yellow" },
+    shape: ["small-diver", "bushy", "short-saw"], bill: "sooty", billMarks: { mandible: "yellow" },
     head: "gray-brown", face: { crest: "rust", throat: "gray-buff" }, eye: "brown",
-    breast: ["gray-brown"], flanks: ["gray-brown"], back: ["sooty"],
+    breast: ["gray-brown"], flanks: ["gray-brown", "vermiculated", "dark-brown"], back: ["sooty"],
     stern: ["gray-brown"], tail: "sooty", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "gray-brown",
   }],
   "common-merganser": [{

@@ -54,7 +54,7 @@ export const GEESE_AND_SWANS = {
   }, {
     shape: ["small-goose", "round", "stubby-goose"], bill: "gray-buff", billMarks: { base: "gray" },
     head: "white", face: { cap: "pale-gray", "eye-line": "gray" }, eye: "dark-brown",
-    breast: ["white"], flanks: ["white"], back: ["white", "scaled", "pale-gray"],
+    breast: ["white"], flanks: ["white"], back: ["pale-gray"],
     stern: ["white"], tail: "white", bodyMarks: { wingtips: "black" }, feet: "gray",
   }],
   "greater-white-fronted-goose": [{

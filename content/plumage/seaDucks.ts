@@ -8,7 +8,7 @@ export const SEA_DUCKS = {
     breast: ["sooty"], flanks: ["pale-gray"], back: ["sooty"],
     stern: ["white"], tail: "sooty", bodyMarks: { scapulars: "white", "tail-pin": "black", belly: "white" }, feet: "blue-gray",
   }, {
-    shape: ["small-diver", "round", "stubby"], bill: "slate",
+    shape: ["small-diver", "round", "stubby"], bill: "dark-gray",
     head: "white", face: { cap: "dark-brown", "cheek-patch": "brown" }, eye: "brown",
     breast: ["gray-buff"], flanks: ["white"], back: ["brown", "scaled", "dark-brown"],
     stern: ["white"], tail: "brown", feet: "blue-gray",
@@ -65,8 +65,8 @@ export const SEA_DUCKS = {
   }, {
     shape: ["sea-duck", "wedge", "eider"], bill: "dark-gray", billMarks: { nail: "cream" },
     head: "tan", face: { streaks: "dark-brown", cap: "brown" }, eye: "dark-brown",
-    breast: ["tan", "barred", "sooty"], flanks: ["tan", "barred", "sooty"], back: ["tan", "barred", "sooty"],
-    stern: ["brown", "barred", "sooty"], tail: "dark-brown", feet: "olive",
+    breast: ["tan", "barred", "dark-brown"], flanks: ["tan", "barred", "sooty"], back: ["tan", "scaled", "sooty"],
+    stern: ["tan", "barred", "dark-brown"], tail: "dark-brown", feet: "olive",
   }],
   "king-eider": [{
     shape: ["sea-duck", "flat", "shield"], bill: "red", billMarks: { knob: "orange", nail: "cream" },

@@ -18,7 +18,7 @@ export type BillShape =
 // prettier-ignore
 export type BillMark =
   | "saddle" | "tip" | "band" | "nail" | "base" | "base-line" | "edge" | "gape-spot" | "grin" | "side-spot" | "knob"
-  | "lore-spot" | "spots";
+  | "lore-spot" | "spots" | "mandible";
 
 // prettier-ignore
 export type FaceMark =
@@ -34,7 +34,7 @@ export type BodyMark =
   | "back-spots" | "back-stripes" | "wingtips" | "belly" | "belly-bars" | "tail-curl" | "tail-pin" | "tertials"
   | "sails" | "tail-streak";
 
-export type Pattern = "mottled" | "crescents" | "scaled" | "barred" | "spotted" | "vermiculated";
+export type Pattern = "mottled" | "crescents" | "scaled" | "barred" | "spotted" | "flecked" | "vermiculated";
 
 /** A tract of feathers: its ground color, and any pattern with the color that it is drawn in. */
 export type Tract = readonly [ground: PlumageColor, pattern?: Pattern, ink?: PlumageColor];

@@ -10,6 +10,7 @@ import { BILLS } from "./profiles";
 const MARKS: Record<Exclude<BillMark, "knob" | "grin" | "edge">, Sketch & { onHead?: boolean }> = {
   saddle: { sketch: "16,-20! 20,-4 36,2 50,-1 66,2 76,-14!" },
   spots: { sketch: [oval(22, -5, 5, 2.5), oval(42, -1, 4, 2), oval(58, -4, 5, 2)].join(" | "), opacity: 0.8 },
+  mandible: { onHead: true, sketch: "-16,23! -44,27 -76,34! -76,44! -16,40!" },
   tip: { sketch: "82,-20! 120,-20! 120,20! 80,20!" },
   band: { sketch: "68,-20! 84,-20! 82,20! 68,20!" },
   nail: { sketch: oval(99, -3, 9, 6) },

@@ -13,11 +13,11 @@ const PATCHES = {
   stern: { outline: "380,150! 600,120! 600,330! 380,330!", top: [[400, 205], [440, 208], [470, 210], [500, 210]], bottom: [[396, 306], [450, 286], [480, 264], [504, 242]], columns: 6, rows: 6 },
   back: { outline: "180,140! 380,150! 432,196 440,222 410,246! 180,246!", top: [[204, 156], [270, 156], [330, 158], [384, 176]], bottom: [[204, 214], [270, 228], [330, 232], [376, 228]], columns: 8, rows: 5 },
   flanks: { outline: "160,222! 226,210 280,221 340,234 396,236 424,245 430,268 408,320! 160,330!", top: [[200, 210], [270, 218], [330, 244], [418, 236]], bottom: [[190, 300], [270, 326], [350, 320], [414, 296]], columns: 11, rows: 6 },
-  breast: { outline: "100,130! 216,130! 228,172 222,210 211,250 220,320! 100,320!", top: [[216, 156], [230, 190], [206, 226], [210, 258]], bottom: [[138, 166], [104, 220], [130, 280], [198, 300]], columns: 11, rows: 8 },
+  breast: { outline: "100,130! 216,130! 228,172 222,210 211,250 220,320! 100,320!", top: [[222, 154], [236, 190], [210, 226], [212, 258]], bottom: [[138, 166], [104, 220], [130, 280], [198, 300]], columns: 11, rows: 8 },
 } satisfies Record<string, Patch>;
 
 const SOFT_STERN: Sketch = { sketch: oval(436, 276, 52, 46), fade: "outward" };
-const SOFT_BREAST = "100,130! 270,130! 256,320! 100,320!";
+const SOFT_BREAST: Sketch = { sketch: "100,130! 270,130! 256,320! 100,320!", fade: "back" };
 const TAIL_FEATHERS: Partial<Record<string, [vane: string, edges: string]>> = {
   short: ["508,190! 600,170! 600,250! 506,252! 514,226", "518,218 544,216 | 518,228 534,226"],
   cocked: ["484,190! 570,120! 600,170! 510,232! 500,210", "498,204 566,152 | 502,212 566,164 | 508,220 554,186"],
@@ -44,7 +44,8 @@ export function paintBody(plumage: Plumage, wing: Wing, pose: Pose): Layer[] {
   const [breast, breastPattern] = plumage.breast;
   const softBreast = !breastPattern && blends(breast, plumage.flanks[0]) && blends(breast, plumage.back[0]);
   const softStern = !plumage.stern[1] && blends(plumage.stern[0], plumage.flanks[0]);
-  const patchy = ["mottled", "scaled"].includes(breastPattern ?? "") && plumage.flanks[1] === breastPattern;
+  // A mottled breast runs on into the sides, feather over feather, with no edge of its own.
+  const patchy = ["mottled", "scaled"].includes(breastPattern ?? "") && plumage.flanks[1] !== "vermiculated";
   return [
     { strokes: [{ d: outline, stroke: INK, width: 2.2, opacity: 0.6 }] },
     {
@@ -62,17 +63,14 @@ export function paintBody(plumage: Plumage, wing: Wing, pose: Pose): Layer[] {
     {
       clip: outline,
       strokes: [
+        ...(patchy ? [ground("breast")] : []),
         ...feathers("back"),
         ...marksOn("wing", plumage, pose),
         ...paintWingPatches(plumage, wing, pose),
         painted({ ...FLANK_LINE, opacity: 0.2 }, INK, body),
         ground("flanks"),
-        ...(patchy
-          ? [ground("breast"), ...feathers("flanks")]
-          : [
-              ...feathers("flanks"),
-              softBreast ? painted({ sketch: SOFT_BREAST, fade: "back" }, hex(breast), body) : ground("breast"),
-            ]),
+        ...feathers("flanks"),
+        ...(patchy ? [] : [softBreast ? painted(SOFT_BREAST, hex(breast), body) : ground("breast")]),
         ...feathers("breast"),
         ...(softStern ? [painted(SOFT_STERN, hex(plumage.stern[0]), body)] : []),
         ...marksOn("side", plumage, pose),

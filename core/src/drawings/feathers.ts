@@ -39,6 +39,7 @@ const vane = (f: Feather): string => `M${f(-0.9, -0.6)}Q${f(0.6, -1.55)} ${f(1, 
 const chevron = (f: Feather): string => `M${f(-0.3, -0.5)}L${f(0.42, 0)}L${f(-0.3, 0.5)}`;
 const crescent = (f: Feather): string => `M${f(-0.2, -0.7)}Q${f(1.3, 0)} ${f(-0.2, 0.7)}Q${f(0.5, 0)} ${f(-0.2, -0.7)}`;
 const spot = (f: Feather): string => `M${f(-0.3, 0)}C${f(0.55, -1.45)} ${f(0.55, 1.45)} ${f(-0.3, 0)}`;
+const fleck = (f: Feather): string => `M${f(-0.15, 0)}C${f(0.3, -1)} ${f(0.3, 1)} ${f(-0.15, 0)}`;
 const fringe = (f: Feather): string => `M${f(0, -0.8)}Q${f(1.4, 0)} ${f(0, 0.8)}`;
 
 function fineWaves(at: Frame): string {
@@ -86,13 +87,15 @@ export function texture([ground, pattern, inkName = ground]: Tract, patch: Patch
       return [{ d: all(crescent, columns + 3, rows + 1), fill: ink }];
     case "spotted":
       return [{ d: all(spot, columns + 5, rows + 1), fill: ink, opacity: 0.85 }];
+    case "flecked":
+      return [{ d: all(fleck, columns, rows + 1), fill: ink, opacity: 0.9 }];
     case "barred":
       return [
         {
-          d: bars(at, columns + 5, rows - 2),
+          d: bars(at, columns + 7, rows - 2),
           fill: ink,
           stroke: ink,
-          width: isDark(inkName) ? 2.2 : 0.4,
+          width: isDark(inkName) ? 1.4 : 0.4,
           opacity: 0.8,
         },
       ];

@@ -22,7 +22,7 @@ const MARKS: Record<Exclude<FaceMark, "crown-stripe">, Sketch & { onNeck?: boole
   "eye-ring": { sketch: oval(0, 0, 7.4) },
   "eye-arcs": { sketch: "-5,-5 0,-7 5,-5 | -5,5 0,7 5,5", width: 2.4 },
   "eye-comma": { sketch: "-7,0! -3,9 10,9 22,-8! 10,0 4,-4" },
-  teardrop: { sketch: "-10,0 -4,-9 8,-8 28,5! 10,8 -3,9" },
+  teardrop: { sketch: "-10,0 -5,-8 7,-8 17,-1 29,7! 11,8 -3,9" },
   "eye-patch": { sketch: "-9,-1 0,-10 22,-9 42,6 52,40! 34,20 16,11 -2,8" },
   mask: { sketch: oval(2, 3, 24, 18), fade: "outward" },
   crescent: { sketch: "-9,-20! -11,-4 -8,13 0,31! -11,33 -20,27 -23,10 -20,-6" },

@@ -35,15 +35,15 @@ export const BUILDS: Record<Build, Proportions> = {
   "wood-duck": { size: [0.92, 0.94], left: 130, slope: 0.04, leg: 40, eye: [2, -90], headScale: 1.06, neck: [0, 0], tail: "long" },
   "whistling-duck": { size: [0.76, 0.84], left: 182, slope: 0.2, leg: 76, eye: [4, -100], headScale: 0.84, neck: [3, 2], tail: "short" },
   diver: { size: [0.96, 1.04], left: 146, slope: 0.08, leg: 34, eye: [8, -80], headScale: 1.1, neck: [0, 0], tail: "low" },
-  "small-diver": { size: [0.86, 0.96], left: 136, slope: 0.07, leg: 32, eye: [6, -76], headScale: 1.1, neck: [0, 0], tail: "low" },
+  "small-diver": { size: [0.86, 0.96], left: 136, slope: 0.07, leg: 32, eye: [6, -79], headScale: 1.1, neck: [0, 0], tail: "low" },
   longtail: { size: [0.86, 0.98], left: 104, slope: 0.09, leg: 32, eye: [6, -78], headScale: 1.06, neck: [0, 0], tail: "pointed" },
-  stifftail: { size: [0.8, 1], left: 160, slope: 0.04, leg: 28, eye: [4, -68], headScale: 1.12, neck: [0, -2], tail: "cocked" },
+  stifftail: { size: [0.8, 1], left: 160, slope: 0.04, leg: 28, eye: [6, -79], headScale: 1.12, neck: [0, -2], tail: "cocked" },
   merganser: { size: [1.04, 0.88], left: 130, slope: 0.08, leg: 34, eye: [8, -92], headScale: 1, neck: [2, 1], tail: "low" },
-  "sea-duck": { size: [1, 1.08], left: 140, slope: 0.07, leg: 32, eye: [10, -80], headScale: 1.16, neck: [0, -2], tail: "low" },
+  "sea-duck": { size: [1, 1.08], left: 140, slope: 0.07, leg: 32, eye: [10, -84], headScale: 1.16, neck: [0, -2], tail: "low" },
   goose: { size: [0.86, 0.96], left: 156, slope: 0.1, leg: 52, eye: [6, -116], headScale: 0.82, neck: [3, 1], tail: "short" },
   "small-goose": { size: [0.8, 0.92], left: 166, slope: 0.1, leg: 48, eye: [6, -98], headScale: 0.82, neck: [2, 0], tail: "short" },
   "long-necked-goose": { size: [0.88, 0.92], left: 150, slope: 0.1, leg: 50, eye: [4, -140], headScale: 0.74, neck: [8, 4], tail: "short" },
-  swan: { size: [0.88, 0.82], left: 146, slope: 0.03, leg: 34, eye: [6, -186], headScale: 0.66, neck: [12, 4], tail: "short" },
+  swan: { size: [0.88, 0.82], left: 146, slope: 0.03, leg: 34, eye: [6, -180], headScale: 0.74, neck: [12, 5], tail: "short" },
 };
 
 /** From the forehead over the crown to the nape, with the eye at 0,0. */
@@ -56,7 +56,7 @@ export const HEADS: Record<HeadShape, string> = {
   steep: "-29,5! -29,-14 -18,-31 8,-35 40,-26 62,0 69,28 55,47",
   puffy: "-29,6! -26,-14 -10,-33 18,-39 48,-26 64,2 63,28 53,46",
   helmet: "-29,3! -22,-16 -2,-29 28,-28 55,-10 74,22 88,62! 68,54 53,44!",
-  "short-crest": "-29,3! -22,-15 -2,-27 26,-26 50,-10 64,16 71,42! 53,42!",
+  "short-crest": "-29,3! -22,-15 -2,-27 26,-26 50,-10 66,14 79,44! 68,37! 69,46! 53,38! 53,46",
   fan: "-29,7! -25,-12 -16,-38 12,-56 50,-52 78,-24 82,10 68,34 52,44!",
   bushy:
     "-29,7! -22,-12 -4,-29 24,-38 56,-37! 52,-34! 70,-28! 66,-25! 80,-16! 75,-13! 86,-2! 80,-1! 86,12! 78,11! 80,25! 72,22! 70,35! 63,31! 53,44!",
