@@ -1,11 +1,1 @@
-import type { ReactElement } from "react";
-import EmptyState from "@/components/ui/EmptyState";
-import Screen from "@/components/ui/Screen";
-
-export default function CardsRoute(): ReactElement {
-  return (
-    <Screen tab title="Cards">
-      <EmptyState icon="construct-outline" title="Not available yet" />
-    </Screen>
-  );
-}
+export { default } from "@/components/cards/CardsScreen";
