@@ -19,7 +19,7 @@ export default function CreditLine({ credit }: Props): ReactElement {
       onPress={() => Linking.openURL(credit.licenceUrl ?? credit.source)}
       style={tw`flex-row items-center gap-1.5`}
     >
-      <Text kind="caption" tone="muted" style={tw`shrink font-normal`}>
+      <Text kind="caption" tone="muted" style={tw`shrink min-w-0 font-normal`}>
         {words}
       </Text>
       <Icon name="open-outline" size={14} tone="muted" />
