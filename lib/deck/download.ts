@@ -29,7 +29,8 @@ export async function fetchMissingPieces({ deck, files, signal, onProgress }: Jo
     const { start, bytes } = await source.range(deck, stored, pieceEnd(deck, stored), signal);
     while (stored < start + bytes.length) {
       const end = pieceEnd(deck, stored);
-      await files.write(piecesFolder(deck), String(stored), bytes.slice(stored - start, end - start));
+      const piece = bytes.length > end - stored ? bytes.slice(stored - start, end - start) : bytes;
+      await files.write(piecesFolder(deck), String(stored), piece);
       stored = end;
     }
     onProgress(stored / deck.bytes);
