@@ -1,8 +1,7 @@
 import { likelyFirst, placeName } from "@duck/core/guide/places";
 import { searchSpecies, type Match } from "@duck/core/guide/search";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 import EmptyState from "@/components/ui/EmptyState";
 import Notice from "@/components/ui/Notice";
 import RowGroup from "@/components/ui/RowGroup";
@@ -22,9 +21,6 @@ import WhereIHuntButton from "./WhereIHuntButton";
 /** A bird, or the heading of a group. */
 type Item = Match | Group;
 
-/** FlashList would otherwise hold a row in place while the results change around it. */
-const NO_ANCHOR = { disabled: true };
-
 function underHeadings(matches: Match[]): Item[] {
   return GROUPS.flatMap((group) => {
     const members = matches.filter(({ id }) => ROSTER[id].group === group);
@@ -43,7 +39,8 @@ export default function GuideScreen(): ReactElement {
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<Group>();
   const [likely, setLikely] = useState(true);
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlatList<Item>>(null);
+  const scrolled = useRef(false);
 
   const { matches, view, note } = searchSpecies(query);
   const searching = query.trim() !== "";
@@ -53,7 +50,7 @@ export default function GuideScreen(): ReactElement {
   const browsing = place && likely ? byLikelihood(shown, home) : underHeadings(shown);
 
   useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0, animated: false });
+    if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, group, home]);
 
   const header = (
@@ -82,11 +79,11 @@ export default function GuideScreen(): ReactElement {
         </>
       }
     >
-      <FlashList<Item>
+      {/* Not FlashList: it measures rows before each paint, which costs more than recycling saves on 40. */}
+      <FlatList<Item>
         ref={list}
         data={searching ? shown : browsing}
         keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
-        getItemType={(item) => typeof item}
         renderItem={({ item }) =>
           typeof item === "string" ? (
             <GroupHeading group={item} />
@@ -94,8 +91,10 @@ export default function GuideScreen(): ReactElement {
             <SpeciesRow id={item.id} view={view} reason={item.reason} />
           )
         }
-        drawDistance={120}
-        maintainVisibleContentPosition={NO_ANCHOR}
+        initialNumToRender={7}
+        maxToRenderPerBatch={4}
+        windowSize={3}
+        onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         ListHeaderComponent={header}
