@@ -11,7 +11,7 @@ export default function Verdict({ title, lines, inseparable }: Comparison["verdi
   const tw = useTw();
   const mood = inseparable ? "warn" : "accent";
   return (
-    <View testID="deciding-mark" style={tw`gap-1.5 p-4 rounded-2xl ${softGround(mood)}`}>
+    <View testID="compare-page" style={tw`gap-1.5 p-4 rounded-2xl ${softGround(mood)}`}>
       <View style={tw`flex-row items-center gap-2`}>
         <Icon name={inseparable ? "warning" : "eye"} size={20} tone={mood} />
         <Heading kind="label" tone={mood} style={tw`flex-1`}>

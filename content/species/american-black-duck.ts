@@ -13,7 +13,7 @@ export const americanBlackDuck: Species = {
     drake: [
       { part: "flank", text: "Sooty body, far darker than the head" },
       { part: "wing", text: "Violet wing patch with no white bar in front" },
-      { part: "bill", text: "Plain yellow bill" },
+      { part: "bill", text: "Plain yellow or greenish-yellow bill" },
       { part: "feet", text: "Red-orange legs" },
     ],
     hen: [

@@ -13,7 +13,7 @@ export const commonEider: Species = {
       { part: "back", text: "White back over black sides" },
       { part: "head", text: "Black cap on a white head, with a pale green nape" },
       { part: "bill", text: "Long wedge bill with lobes running toward the eye" },
-      { part: "breast", text: "White breast" },
+      { part: "breast", text: "White breast, often washed with pink" },
     ],
     hen: [
       { part: "flank", text: "Straight, upright dark bars on the sides" },

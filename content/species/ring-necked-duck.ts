@@ -19,7 +19,7 @@ export const ringNeckedDuck: Species = {
       { part: "head", text: "Peaked dark crown over a gray face" },
       { part: "eye", text: "White eye ring around a dark eye" },
       { part: "wing", text: "Gray wing stripe, not white" },
-      { part: "bill", text: "White band near the bill tip" },
+      { part: "bill", text: "Pale band near the bill tip, often faint in early autumn" },
     ],
   },
 };

@@ -12,7 +12,7 @@ export const whiteWingedScoter: Species = {
     drake: [
       { part: "wing", text: "Big white wing patch on a black bird" },
       { part: "eye", text: "White comma under the eye" },
-      { part: "bill", text: "Orange-tipped bill with a black knob" },
+      { part: "bill", text: "Orange-pink bill with a black knob" },
       { part: "flank", text: "Dark brownish sides" },
     ],
     hen: [

@@ -33,7 +33,7 @@ function verdictOn(birds: Pair<Bird>): Comparison["verdict"] {
     const { decidingMark, inseparable } = lookalike;
     return { title: inseparable ? "Often cannot be told apart" : "Deciding mark", lines: [decidingMark], inseparable };
   }
-  const lines = birds.map(({ id, view }) => `${ROSTER[id].name}: ${SPECIES[id].marks[view]?.[0].text}.`);
+  const lines = birds.map(({ id, view }) => `${ROSTER[id].name}: ${SPECIES[id].marks[view]?.[0]?.text}.`);
   return { title: "Look first for", lines, inseparable: false };
 }
 

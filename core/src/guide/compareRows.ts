@@ -23,6 +23,14 @@ export type Bird = { id: SpeciesId; view: View };
 export type Pair<T> = readonly [T, T];
 export type Difference = { part: string; texts: Pair<string> };
 
+/** In the order that a hunter checks a bird in the hand. */
+// prettier-ignore
+const PARTS = [
+  "Wing patch", "Shoulder", "Outer wing", "Bill", "Head shape", "Head and face", "Eye", "Breast", "Sides", "Back", "Rear",
+  "Tail", "Feet",
+] as const;
+
+type Description = Record<(typeof PARTS)[number], string>;
 type Naming = (color: Color) => string;
 
 /** Birds of one species vary by nearly this much, so a smaller gap tells nothing. */
@@ -46,7 +54,7 @@ function describeTract(plumage: Plumage, part: keyof typeof BODY_MARK_WORDS, nam
   return phrase(name(ground) + patterned, ...marksIn(plumage.bodyMarks, BODY_MARK_WORDS[part], name));
 }
 
-function describeWing(wing: Wing, name: Naming): Record<string, string> {
+function describeWing(wing: Wing, name: Naming): Pick<Description, "Wing patch" | "Shoulder" | "Outer wing"> {
   const { shoulder, shoulderPatch, speculum, frontBar, rearBar, stripe, primaries } = wing;
   const plain = speculum === primaries && !frontBar && !rearBar;
   return {
@@ -58,8 +66,7 @@ function describeWing(wing: Wing, name: Naming): Record<string, string> {
   };
 }
 
-/** Each part in words, in the order that a hunter checks a bird in the hand. */
-function describe({ id, view }: Bird, name: Naming): Record<string, string> {
+function describe({ id, view }: Bird, name: Naming): Description {
   const plumage = plumageOf(id, view);
   const [, headShape, billShape] = plumage.shape;
   const wing = describeWing(wingOf(id, view), name);
@@ -88,8 +95,12 @@ function weightDifference([a, b]: Pair<Bird>): Difference[] {
 
 /** The parts that differ by more than a shade, read from the table that the drawings are painted from. */
 export function differencesBetween(birds: Pair<Bird>): Difference[] {
-  const [a, b] = birds.map((bird) => describe(bird, colorWords));
-  const [roughA, roughB] = birds.map((bird) => describe(bird, roughColor));
-  const parts = Object.keys(a).filter((part) => roughA[part] !== roughB[part]);
-  return [...parts.map((part): Difference => ({ part, texts: [a[part], b[part]] })), ...weightDifference(birds)];
+  const [a, b] = birds;
+  const [wordsA, wordsB] = [describe(a, colorWords), describe(b, colorWords)];
+  const [roughA, roughB] = [describe(a, roughColor), describe(b, roughColor)];
+  const plumage = PARTS.filter((part) => roughA[part] !== roughB[part]).map((part): Difference => ({
+    part,
+    texts: [wordsA[part], wordsB[part]],
+  }));
+  return [...plumage, ...weightDifference(birds)];
 }
