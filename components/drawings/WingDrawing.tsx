@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { hasWingDrawing } from "@duck/core/drawings/wing";
+import { drawWing, hasWingDrawing, WING_VIEW_BOX } from "@duck/core/drawings/wing";
 import { wingOf } from "@/content/plumage/wings";
 import type { SpeciesId, View } from "@/content/roster";
-import WingPlate from "./WingPlate";
+import Plate from "./Plate";
 
 export default function WingDrawing({ id, view }: { id: SpeciesId; view: View }): ReactElement | null {
-  return hasWingDrawing(id) ? <WingPlate wing={wingOf(id, view)} /> : null;
+  return hasWingDrawing(id) ? <Plate viewBox={WING_VIEW_BOX} layers={drawWing(wingOf(id, view))} /> : null;
 }

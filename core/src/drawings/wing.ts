@@ -2,7 +2,7 @@ import { ROSTER, type SpeciesId } from "@/content/roster";
 import { WING_COLORS, type Wing, type WingColor } from "@/content/plumage/wings";
 import { fan, scallop, shaft, vane, type Feather } from "./wingFeathers";
 
-export const WING_FRAME = { width: 300, height: 200 };
+export const WING_VIEW_BOX = "0 0 300 200";
 
 /** One path of the drawing. Later ones lie on top. */
 export type WingLayer = { d: string; fill: string; stroke?: string; strokeWidth?: number; opacity?: number };
