@@ -14,7 +14,7 @@ import RemainingBirds from "./RemainingBirds";
 import ShortList from "./ShortList";
 
 export default function IdentifyScreen(): ReactElement {
-  const place = useHome();
+  const place = useHome((state) => state.value);
   const scroller = useRef<ScrollView>(null);
   const [month] = useState(() => new Date().getMonth());
   const [answers, setAnswers] = useState<Answer[]>([]);
