@@ -5,5 +5,5 @@ import type { SpeciesId, View } from "@/content/roster";
 import Plate from "./Plate";
 
 export default function WingDrawing({ id, view }: { id: SpeciesId; view: View }): ReactElement | null {
-  return hasWingDrawing(id) ? <Plate viewBox={WING_VIEW_BOX} layers={drawWing(wingOf(id, view))} /> : null;
+  return hasWingDrawing(id) ? <Plate viewBox={WING_VIEW_BOX} strokes={drawWing(wingOf(id, view))} /> : null;
 }

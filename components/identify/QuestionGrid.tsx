@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { choicesOf, QUESTIONS, wordsFor, type QuestionId } from "@duck/core/identify/questions";
-import { sketchOf } from "@duck/core/identify/sketches";
+import { pictureOf } from "@duck/core/identify/pictures";
 import Plate from "@/components/drawings/Plate";
 import Heading from "@/components/ui/Heading";
 import Tap from "@/components/ui/Tap";
@@ -35,7 +35,7 @@ export default function QuestionGrid({ question, onAnswer }: Props): ReactElemen
               style={[tw`grow rounded-2xl bg-card border border-line overflow-hidden`, inRows && tw`flex-row`]}
             >
               <View style={inRows && tw`w-24 justify-center bg-plate`}>
-                <Plate {...sketchOf(question, choice)} />
+                <Plate {...pictureOf(question, choice)} />
               </View>
               <View style={[tw`grow justify-center px-1.5 py-2`, inRows && tw`flex-1 px-3`]}>
                 <Text kind={columns === 2 ? "small" : "caption"} style={!inRows && tw`text-center`}>

@@ -1,11 +1,9 @@
 import { ROSTER, type SpeciesId } from "@/content/roster";
 import { WING_COLORS, type Wing, type WingColor } from "@/content/plumage/wings";
+import type { Stroke } from "./paint";
 import { fan, scallop, shaft, vane, type Feather } from "./wingFeathers";
 
 export const WING_VIEW_BOX = "0 0 300 200";
-
-/** One path of the drawing. Later ones lie on top. */
-export type WingLayer = { d: string; fill: string; stroke?: string; strokeWidth?: number; opacity?: number };
 
 // The right wing from above, with the body to the left. Each row runs from the wingtip inward, as feathers overlap.
 // prettier-ignore
@@ -45,25 +43,25 @@ function lineOn(color: WingColor): string {
   return parseInt(hex.slice(3, 5), 16) < 0x40 ? blend(hex, 255, 0.17) : blend(hex, 0, 0.3);
 }
 
-function solid(d: string, color: WingColor, edges?: WingColor, edgeWidth = 1): WingLayer {
+function solid(d: string, color: WingColor, edges?: WingColor, edgeWidth = 1): Stroke {
   const stroke = edges ? WING_COLORS[edges] : lineOn(color);
-  return { d, fill: WING_COLORS[color], stroke, strokeWidth: edges ? edgeWidth : 0.55 };
+  return { d, fill: WING_COLORS[color], stroke, width: edges ? edgeWidth : 0.55 };
 }
 
-function band(feathers: Feather[], color: WingColor | undefined, from: number, to: number): WingLayer[] {
+function band(feathers: Feather[], color: WingColor | undefined, from: number, to: number): Stroke[] {
   return color ? [solid(feathers.map((feather) => vane(feather, from, to)).join(""), color)] : [];
 }
 
-function primaries({ primaries: color, stripe, speculum }: Wing): WingLayer[] {
+function primaries({ primaries: color, stripe, speculum }: Wing): Stroke[] {
   const reach = speculum === "black" ? 0.62 : 0.84;
   return ROWS.primaries.flatMap((feather, index) => [
     solid(vane(feather), color),
     ...band([feather], stripe && ROWS.primaries.length - index <= stripe.feathers ? stripe.color : undefined, 0, reach),
-    { d: shaft(feather), fill: "none", stroke: lineOn(color), strokeWidth: 0.6 },
+    { d: shaft(feather), fill: "none", stroke: lineOn(color), width: 0.6 },
   ]);
 }
 
-function secondaries(wing: Wing): WingLayer[] {
+function secondaries(wing: Wing): Stroke[] {
   const feathers = ROWS.secondaries.flatMap((feather, index) => {
     const color = (index < OUTER_SECONDARIES && wing.outerSpeculum) || wing.speculum;
     const sheen = { d: vane({ ...feather, width: 7 }, 0.56, 0.8), fill: "#bff5ff", opacity: 0.16 };
@@ -76,7 +74,7 @@ function secondaries(wing: Wing): WingLayer[] {
   ];
 }
 
-function greaterCoverts(wing: Wing): WingLayer[] {
+function greaterCoverts(wing: Wing): Stroke[] {
   const split = wing.outerSpeculum && wing.speculum === "white" ? OUTER_SECONDARIES : 0;
   const inner = ROWS.coverts.slice(split);
   return [
@@ -88,7 +86,7 @@ function greaterCoverts(wing: Wing): WingLayer[] {
   ];
 }
 
-function shoulder(wing: Wing): WingLayer[] {
+function shoulder(wing: Wing): Stroke[] {
   const rows = SHOULDER_ROWS.map((row, index) => {
     const patch = index < PATCH_ROWS ? wing.shoulderPatch : undefined;
     return solid(row.map(scallop).join(""), patch ?? wing.shoulder, patch ? undefined : wing.fringes, 0.8);
@@ -98,9 +96,9 @@ function shoulder(wing: Wing): WingLayer[] {
   return [solid(SHOULDER, wing.shoulder), ...(patch ? [patch] : []), ...rows];
 }
 
-const drawn = new WeakMap<Wing, WingLayer[]>();
+const drawn = new WeakMap<Wing, Stroke[]>();
 
-export function drawWing(wing: Wing): WingLayer[] {
+export function drawWing(wing: Wing): Stroke[] {
   const layers = drawn.get(wing) ?? [
     ...primaries(wing),
     ...secondaries(wing),

@@ -12,5 +12,5 @@ test("the standing names the leaders and counts the rest", () => {
 
 test("a bird that misses an answer says what it would show", () => {
   const mallard = rank([{ question: "feet", choice: "gray" }]).find(({ id }) => id === "mallard")!;
-  expect(expectedInstead(mallard)).toEqual(["Feet: orange"]);
+  expect(expectedInstead(mallard)).toEqual(["Feet would be: orange"]);
 });

@@ -26,7 +26,8 @@ export function standing(ranked: readonly Candidate[]): { count: string; names: 
 /** What this bird would show where the answers said otherwise. */
 export function expectedInstead({ misfits, traits }: Candidate): string[] {
   return misfits.map(
-    (question) => `${QUESTIONS[question].topic}: ${wordsFor({ question, choice: traits[question] }).toLowerCase()}`,
+    (question) =>
+      `${QUESTIONS[question].topic} would be: ${wordsFor({ question, choice: traits[question] }).toLowerCase()}`,
   );
 }
 

@@ -1,24 +1,25 @@
 import { PLUMAGE_COLORS, type PlumageColor } from "@/content/plumage/colors";
 import type { Wing } from "@/content/plumage/wings";
-import { drawWing, WING_VIEW_BOX, type WingLayer } from "../drawings/wing";
+import type { Stroke } from "../drawings/paint";
+import { drawWing, WING_VIEW_BOX } from "../drawings/wing";
 import type { Choice, QuestionId } from "./questions";
 
 /** An answer's picture. Only the part asked about is colored, so that the rest suggests no bird. */
-export type Sketch = { viewBox: string; layers: WingLayer[] };
+export type Picture = { viewBox: string; strokes: Stroke[] };
 
-const paint = (d: string, color: PlumageColor): WingLayer => ({
+const paint = (d: string, color: PlumageColor): Stroke => ({
   d,
   fill: PLUMAGE_COLORS[color],
   stroke: "#4b4b4b",
-  strokeWidth: 0.6,
+  width: 0.6,
 });
-const mark = (d: string, color: PlumageColor): WingLayer => ({ d, fill: PLUMAGE_COLORS[color] });
+const mark = (d: string, color: PlumageColor): Stroke => ({ d, fill: PLUMAGE_COLORS[color] });
 const oval = (x: number, y: number, rx: number, ry = rx): string =>
   `M${x - rx} ${y}a${rx} ${ry} 0 1 0 ${2 * rx} 0a${rx} ${ry} 0 1 0 ${-2 * rx} 0Z`;
 
-function wing(parts: Partial<Wing>, ground: Wing["shoulder"] = "gray-brown"): Sketch {
-  const layers = drawWing({ shoulder: ground, speculum: ground, primaries: ground, tertials: ground, ...parts });
-  return { viewBox: WING_VIEW_BOX, layers };
+function wing(parts: Partial<Wing>, ground: Wing["shoulder"] = "gray-brown"): Picture {
+  const strokes = drawWing({ shoulder: ground, speculum: ground, primaries: ground, tertials: ground, ...parts });
+  return { viewBox: WING_VIEW_BOX, strokes };
 }
 
 const THROAT = "C116 76 116 88 122 100H78C82 88 84 76 76 70C70 66 62 65 56 62Z";
@@ -45,7 +46,7 @@ type HeadParts = {
   color?: PlumageColor;
   bill?: string;
   billColor?: PlumageColor;
-  marks?: WingLayer[];
+  marks?: Stroke[];
 };
 
 function head({
@@ -54,23 +55,23 @@ function head({
   bill = BILLS.duck,
   billColor = "pale-gray",
   marks = [],
-}: HeadParts): Sketch {
+}: HeadParts): Picture {
   const eye = [mark(oval(80, 37, 3), "black"), mark(oval(79.2, 36.1, 0.8), "white")];
-  return { viewBox: "0 0 150 100", layers: [paint(CROWNS[crown], color), paint(bill, billColor), ...marks, ...eye] };
+  return { viewBox: "0 0 150 100", strokes: [paint(CROWNS[crown], color), paint(bill, billColor), ...marks, ...eye] };
 }
 
-const billShape = (shape: Choice<"bill">, crown?: Choice<"crown">): Sketch =>
+const billShape = (shape: Choice<"bill">, crown?: Choice<"crown">): Picture =>
   head({ bill: BILLS[shape], billColor: "dark-gray", crown });
-const billColor = (color: PlumageColor, ...marks: WingLayer[]): Sketch => ({
+const billColor = (color: PlumageColor, ...marks: Stroke[]): Picture => ({
   ...head({ billColor: color, marks }),
   viewBox: "8 22 90 60",
 });
-const face = (color: PlumageColor, ...marks: WingLayer[]): Sketch => head({ color, marks });
+const face = (color: PlumageColor, ...marks: Stroke[]): Picture => head({ color, marks });
 
-function foot(color: PlumageColor): Sketch {
+function foot(color: PlumageColor): Picture {
   const web = "M75 40L36 76Q60 74 75 92Q90 74 114 76Z";
   const toes = "M70 4H80L80 36L116 74L113 78L78 48L77 93H73L72 48L37 78L34 74L70 36L61 31L62 28L70 30Z";
-  return { viewBox: "0 0 150 100", layers: [paint(web, color), paint(toes, color)] };
+  return { viewBox: "0 0 150 100", strokes: [paint(web, color), paint(toes, color)] };
 }
 
 const BODY = "C36 60 26 68 28 78C30 88 42 90 56 90H102C118 90 130 78 140 62C132 64 126 65 120 63C102 52 76 54 58 60";
@@ -78,21 +79,21 @@ const DUCK = `M12 44C20 41 25 37 28 33C32 20 56 20 57 38C58 46 54 54 58 60L40 56
 const GOOSE = `M16 19L29 11C34 2 52 3 52 18C52 34 48 48 58 60L39 57C40 44 44 28 38 22C30 21 22 22 16 19ZM39 57${BODY}Z`;
 
 /** Birds stand on one line, and `scale` is their size beside a swan. */
-function size(outline: string, scale: number): Sketch {
+function size(outline: string, scale: number): Picture {
   const viewBox = `${75 - 75 / scale} ${90 - 92 / scale} ${150 / scale} ${100 / scale}`;
-  return { viewBox, layers: [mark(outline, "dark-gray")] };
+  return { viewBox, strokes: [mark(outline, "dark-gray")] };
 }
 
-function breast(color: PlumageColor, ...marks: WingLayer[]): Sketch {
+function breast(color: PlumageColor, ...marks: Stroke[]): Picture {
   const tract = "M40 56C36 60 26 68 28 78C30 88 42 90 56 90C64 80 64 68 58 60Z";
-  return { viewBox: "4 18 114 76", layers: [mark(DUCK, "gray"), paint(tract, color), ...marks] };
+  return { viewBox: "4 18 114 76", strokes: [mark(DUCK, "gray"), paint(tract, color), ...marks] };
 }
 
 // prettier-ignore
 const SPOTS = [[42, 63], [51, 64], [36, 70], [46, 70], [55, 71], [33, 78], [42, 77], [51, 78], [39, 84], [48, 85], [56, 83]] as const;
 
 // prettier-ignore
-const SKETCHES: { [Q in QuestionId]: Record<Choice<Q>, () => Sketch> } = {
+const PICTURES: { [Q in QuestionId]: Record<Choice<Q>, () => Picture> } = {
   patch: {
     barredBlue: () => wing({ speculum: "blue", frontBar: "white", rearBar: "white", framed: true }),
     blue: () => wing({ speculum: "purple", framed: true }),
@@ -162,12 +163,12 @@ const SKETCHES: { [Q in QuestionId]: Record<Choice<Q>, () => Sketch> } = {
   },
 };
 
-const drawn = new Map<string, Sketch>();
+const drawn = new Map<string, Picture>();
 
-export function sketchOf(question: QuestionId, choice: string): Sketch {
+export function pictureOf(question: QuestionId, choice: string): Picture {
   const key = `${question} ${choice}`;
-  const sketches: Record<string, () => Sketch> = SKETCHES[question];
-  const sketch = drawn.get(key) ?? sketches[choice]!();
-  drawn.set(key, sketch);
-  return sketch;
+  const pictures: Record<string, () => Picture> = PICTURES[question];
+  const picture = drawn.get(key) ?? pictures[choice]!();
+  drawn.set(key, picture);
+  return picture;
 }
