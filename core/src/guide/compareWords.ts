@@ -43,6 +43,7 @@ export const PATTERN_WORDS: Record<Pattern, string> = {
   scaled: "scaled with",
   barred: "barred with",
   spotted: "spotted with",
+  flecked: "flecked with",
   vermiculated: "finely lined with",
 };
 
