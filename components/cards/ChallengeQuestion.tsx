@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { nameOf } from "@duck/core/cards/card";
 import { QUESTION_COUNT, type Question } from "@duck/core/cards/challenge";
 import { formatScore, isRight, QUESTION_MS, tenthsFor, type Answer } from "@duck/core/cards/scoring";
+import { VIEW_LABELS } from "@duck/core/guide/views";
 import Button from "@/components/ui/Button";
 import ProgressBar from "@/components/ui/ProgressBar";
 import Screen from "@/components/ui/Screen";
@@ -39,9 +39,9 @@ function verdictOn(id: SpeciesId, { question, picked }: Answer): Verdict {
 }
 
 function outcomeOf(answer: Answer): string {
-  const bird = nameOf(answer.question.card);
-  if (isRight(answer)) return `+${formatScore(tenthsFor(answer))} ${bird}`;
-  return `${answer.picked ? "Missed" : "Out of time"}: ${bird}`;
+  const plumage = VIEW_LABELS[answer.question.card.view];
+  if (isRight(answer)) return `Right, +${formatScore(tenthsFor(answer))} · ${plumage}`;
+  return `${answer.picked ? "Missed" : "Out of time"} · ${plumage}`;
 }
 
 /** Mounted afresh for each question, so that neither a clock nor a held press carries over to the next. */
@@ -105,7 +105,7 @@ export default function ChallengeQuestion(props: Props): ReactElement {
           tone={!answer ? "muted" : right ? "accent" : "danger"}
           style={tw`text-center`}
         >
-          {answer ? outcomeOf(answer) : "Which bird is this?"}
+          {answer ? outcomeOf(answer) : "Which bird?"}
         </Text>
       </View>
       <View role="group" aria-label="Choices" style={tw`flex-row flex-wrap gap-2 -mb-3`}>

@@ -41,8 +41,8 @@ export default function Choice({ name, verdict, disabled, onPress }: Props): Rea
     <View accessible role="img" aria-label={`${name}, ${look.says}`} style={[frame, tw`${look.ground}`]}>
       {text}
       {look.icon && (
-        <View style={tw`absolute top-0.5 right-1`}>
-          <Icon name={look.icon} size={18} tone={look.tone} />
+        <View style={tw`absolute -top-2 -right-1.5 rounded-full bg-ground`}>
+          <Icon name={look.icon} size={22} tone={look.tone} />
         </View>
       )}
     </View>

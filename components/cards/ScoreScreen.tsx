@@ -35,7 +35,7 @@ export default function ScoreScreen({ challenge, answers, best, newBest, onRepla
       }
     >
       <UnsavedNotice />
-      <Figures figures={{ "Score of 40": formatScore(scoreOf(answers)), Right: right, Best: formatScore(best) }} />
+      <Figures figures={{ "Out of 40": formatScore(scoreOf(answers)), Right: right, Best: formatScore(best) }} />
       {newBest && <Notice mood="accent" icon="trophy" text="That is your best score yet." />}
       <Button label="Replay these birds" icon="refresh" look="plain" onPress={onReplay} />
       {misses.length === 0 ? (

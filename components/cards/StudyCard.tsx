@@ -51,7 +51,7 @@ export default function StudyCard({ card, progress, round }: Props): ReactElemen
       subtitle={`${done} of ${round.size} done`}
       onBack={leaveToCards}
       corner={
-        <Text kind="caption" tone="accent">
+        <Text kind="tab" tone="accent">
           Streak {progress.currentStreak}
         </Text>
       }

@@ -35,7 +35,7 @@ test("a challenge is dealt from its address, scored and reviewed, and its miss l
   }
   await expect(page.getByRole("group", { name: "Right 19/20" })).toBeVisible();
   await expect(page.getByText(`You picked ${ROSTER[wrongChoice(first)].name}`)).toBeVisible();
-  const score = (await page.getByRole("group", { name: /^Score/ }).innerText()).split("\n")[0];
+  const score = (await page.getByRole("group", { name: /^Out of 40/ }).innerText()).split("\n")[0];
   expect(Number(score)).toBeGreaterThan(35);
   expect(Number(score)).toBeLessThanOrEqual(38);
 

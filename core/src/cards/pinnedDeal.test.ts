@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { FLYWAYS } from "@/content/flyways";
 import { dealChallenge, DEALING_VERSION } from "./challenge";
 
-// If this fails, shared challenges would deal differently: raise DEALING_VERSION, then pin again with `vitest -u`.
+// If this fails, shared challenges would deal differently: raise DEALING_VERSION, then pin again with `vitest run pinnedDeal -u`.
 test("the dealing version still deals what it always has", () => {
   const filters = [[], ...FLYWAYS.map((flyway) => [flyway])];
   const deals = filters.flatMap((filter) => Array.from({ length: 40 }, (_, seed) => dealChallenge({ seed, filter })));
