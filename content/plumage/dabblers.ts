@@ -39,7 +39,7 @@ export const DABBLERS = {
     shape: ["dabbler", "round", "slim"], bill: "black",
     head: "gray-buff", face: { streaks: "gray-brown", cap: "brown" }, eye: "dark-brown",
     breast: ["gray", "scaled", "dark-gray"], flanks: ["gray", "vermiculated", "dark-gray"], back: ["gray-brown"],
-    stern: ["black"], tail: "gray", wingShows: ["speculum"], bodyMarks: { scapulars: "tan", tertials: "gray", belly: "white" }, feet: "yellow",
+    stern: ["black"], tail: "gray", wingShows: ["speculum", "shoulder"], bodyMarks: { scapulars: "tan", tertials: "gray", belly: "white" }, feet: "yellow",
   }, {
     shape: ["dabbler", "round", "slim"], bill: "sooty", billMarks: { edge: "orange" },
     head: "pale-buff", face: { streaks: "brown", cap: "gray-brown", "eye-line": "gray-brown" }, eye: "dark-brown",

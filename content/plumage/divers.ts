@@ -105,7 +105,7 @@ export const DIVERS = {
     shape: ["small-diver", "fan", "short-saw"], bill: "black",
     head: "black", face: { fan: "white" }, eye: "yellow",
     breast: ["white"], flanks: ["rust", "vermiculated", "chestnut"], back: ["black"],
-    stern: ["gray-brown"], tail: "sooty", bodyMarks: { "second-bar": "black", spur: "black", scapulars: "black", belly: "white" }, feet: "tan",
+    stern: ["gray-brown"], tail: "sooty", bodyMarks: { "side-bar": "white", "second-bar": "black", "front-bar": "black", scapulars: "black", belly: "white" }, feet: "tan",
   }, {
     shape: ["small-diver", "bushy", "short-saw"], bill: "sooty", billMarks: { mandible: "yellow" },
     head: "gray-brown", face: { crest: "rust", throat: "gray-buff" }, eye: "brown",

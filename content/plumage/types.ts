@@ -30,7 +30,7 @@ export type FaceMark =
 
 // prettier-ignore
 export type BodyMark =
-  | "side-bar" | "second-bar" | "spur" | "hip-patch" | "stern-patch" | "flank-line" | "flank-plumes" | "scapulars"
+  | "side-bar" | "front-bar" | "second-bar" | "spur" | "hip-patch" | "stern-patch" | "flank-line" | "flank-plumes" | "scapulars"
   | "back-spots" | "back-stripes" | "wingtips" | "belly" | "belly-bars" | "tail-curl" | "tail-pin" | "tertials"
   | "sails" | "tail-streak";
 

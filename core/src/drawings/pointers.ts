@@ -14,8 +14,8 @@ export type Pointer = { number: number; target: Point; label: Point };
 const SPOTS = {
   face: [["bill-patch", [-16, 20]], ["crescent", [-12, 22]], ["round-spot", [-12, 22]], ["chinstrap", [8, 32]], ["bridle", [0, 36]], ["chin", [0, 35]], ["cheek-oval", [12, 20]], ["cheek-patch", [20, 32]], ["cheek-line", [2, 21]], ["ear-spot", [24, 17]], ["lore-spot", [-14, 18]], ["eye-line", [-10, 6]]],
   head: [["fan", [50, -24]], ["crest", [56, -16]], ["nape", [48, 8]], ["crown-stripe", [22, -22]]],
-  breast: [["spur", [218, 244]], ["side-bar", [212, 244]]],
-  flank: [["spur", [224, 252]], ["side-bar", [219, 262]], ["flank-plumes", [282, 234]]],
+  breast: [["front-bar", [204, 226]], ["spur", [218, 244]], ["side-bar", [212, 244]]],
+  flank: [["second-bar", [262, 258]], ["spur", [224, 252]], ["side-bar", [219, 262]], ["flank-plumes", [282, 234]]],
   back: [["back-spots", [300, 198]], ["back-stripes", [300, 200]], ["sails", [332, 164]]],
   wing: [["wingtips", [470, 206]]],
   stern: [["stern-patch", [466, 244]], ["tail-streak", [482, 233]], ["hip-patch", [422, 266]]],
