@@ -8,7 +8,7 @@ export const gadwall: Species = {
   voice: "The drake gives a short, nasal burp. The hen's quack is higher and more nasal than a mallard's.",
   wing: "White square at the rear, close to the body, beside black. Drakes add chestnut on the shoulder.",
   autumn:
-    "Early drakes look like hens but keep the chestnut shoulder. Young hens may show only a little white in the wing.",
+    "Early drakes look like hens, but adults keep the chestnut shoulder. Young hens may show only a little white in the wing.",
   marks: {
     drake: [
       { part: "stern", text: "Black rear end on a gray body" },

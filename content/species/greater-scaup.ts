@@ -8,7 +8,7 @@ export const greaterScaup: Species = {
   voice: "Mostly silent in autumn. The hen gives a harsh, low growl.",
   wing: "The white stripe runs past the bend of the wing, well into the outer flight feathers.",
   autumn:
-    "Young drakes are brown like hens and gain gray backs through winter. Trust the wing stripe, not the head's gloss.",
+    "Young birds are brown, often with little white on the face; drakes turn gray-backed in winter. Trust the wing stripe, not head gloss.",
   marks: {
     drake: [
       { part: "wing", text: "White stripe runs well into the outer flight feathers" },
