@@ -1,7 +1,9 @@
 import { likelyFirst, placeName } from "@duck/core/guide/places";
 import { searchSpecies, type Match } from "@duck/core/guide/search";
+import { router } from "expo-router";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { FlatList, View } from "react-native";
+import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import Notice from "@/components/ui/Notice";
 import RowGroup from "@/components/ui/RowGroup";
@@ -10,6 +12,7 @@ import SearchBox from "@/components/ui/SearchBox";
 import SwitchRow from "@/components/ui/SwitchRow";
 import { GROUPS, ROSTER, type Group } from "@/content/roster";
 import { useTw } from "@/hooks/useTheme";
+import { useTextScale } from "@/lib/platform/textSize";
 import { useHome, type Home } from "@/stores/home";
 import BirdInHandButton from "./BirdInHandButton";
 import GroupChips from "./GroupChips";
@@ -35,6 +38,7 @@ function byLikelihood(matches: Match[], home: Home): Item[] {
 
 export default function GuideScreen(): ReactElement {
   const tw = useTw();
+  const largeText = useTextScale() > 1.3;
   const home = useHome((state) => state.value);
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<Group>();
@@ -75,7 +79,7 @@ export default function GuideScreen(): ReactElement {
       actions={
         <>
           <SearchBox label="Search birds" placeholder="Search" value={query} onChange={setQuery} style={tw`flex-1`} />
-          <BirdInHandButton />
+          {!(largeText && searching) && <BirdInHandButton />}
         </>
       }
     >
@@ -100,11 +104,9 @@ export default function GuideScreen(): ReactElement {
         ListHeaderComponent={header}
         ListEmptyComponent={
           matches.length > 0 ? null : (
-            <EmptyState
-              icon="search"
-              title="No bird by that name"
-              message="Try fewer letters or a nickname, or tap Bird in hand to go by what you see."
-            />
+            <EmptyState icon="search" title="No bird by that name" message="Try fewer letters, or a nickname.">
+              <Button look="plain" label="Go by what you see" onPress={() => router.push("/identify")} />
+            </EmptyState>
           )
         }
       />

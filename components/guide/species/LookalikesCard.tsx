@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Badge from "@/components/ui/Badge";
+import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Icon from "@/components/ui/Icon";
 import Tap from "@/components/ui/Tap";
@@ -43,6 +44,11 @@ export default function LookalikesCard({ id, view }: { id: SpeciesId; view: Bird
           </Text>
         </Tap>
       ))}
+      <Button
+        look="plain"
+        label="Compare with another bird"
+        onPress={() => router.push(`/compare/${id}?view=${view}`)}
+      />
     </Card>
   );
 }

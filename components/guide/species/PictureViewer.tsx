@@ -11,7 +11,7 @@ export type Picture = Pick<Photo, "asset" | "width" | "height" | "credit">;
 
 type Props = { picture: Picture; title: string; onClose(): void };
 
-const ZOOM = 2.2;
+const ZOOM = 2;
 
 /** A picture on the whole screen. It zooms by a button, since gloves cannot pinch. */
 export default function PictureViewer({ picture, title, onClose }: Props): ReactElement {

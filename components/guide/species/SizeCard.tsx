@@ -20,8 +20,8 @@ export default function SizeCard({ id }: { id: SpeciesId }): ReactElement {
       <Text>{sizeAgainstMallard(id)}</Text>
       {id !== "mallard" && (
         <View style={tw`gap-2`}>
-          <SizeBar name={`${ROSTER[id].name}, about ${Math.round(own)} cm`} share={own / longer} tone="accent" />
-          <SizeBar name={`Mallard, about ${Math.round(mallard)} cm`} share={mallard / longer} tone="edge" />
+          <SizeBar name={`${ROSTER[id].name}, about ${Math.round(own)}\u00a0cm`} share={own / longer} tone="accent" />
+          <SizeBar name={`Mallard, about ${Math.round(mallard)}\u00a0cm`} share={mallard / longer} tone="edge" />
         </View>
       )}
       {Object.entries(measures).map(([measure, text]) => (

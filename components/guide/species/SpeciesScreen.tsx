@@ -67,7 +67,6 @@ export default function SpeciesScreen({ id, firstView }: Props): ReactElement {
       actions={hasCall ? <PlayCallButton id={id} /> : toggle}
     >
       {photo ? <Figure picture={photo} title={title} label={label} /> : drawing}
-      {hasCall && !tall && <StudyOnlyLine />}
       <Card title={`${label} field marks`}>
         {sexesLookAlike(id) && (
           <Text kind="small" tone="muted">
@@ -77,6 +76,7 @@ export default function SpeciesScreen({ id, firstView }: Props): ReactElement {
         <MarkList marks={marks} />
         {photo && drawing}
       </Card>
+      {hasCall && !tall && <StudyOnlyLine />}
       {painted && <SpeciesDetails id={id} view={view} />}
     </Screen>
   );
