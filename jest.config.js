@@ -6,7 +6,7 @@ const project = (platform) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/jest.setup.js"],
   moduleNameMapper: { "^@built/(.*)$": "<rootDir>/build/test/$1", "^@/(.*)$": "<rootDir>/$1" },
   transformIgnorePatterns: [
-    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@lodev09|@shopify/flash-list|@noble))",
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@lodev09|@noble))",
     "/node_modules/react-native-reanimated/plugin/",
   ],
 });

@@ -9,8 +9,7 @@ type Step = {
   inputs: string[];
   /** Anything else that decides the result, such as a setting. */
   settings?: unknown;
-  /** Resolves to "incomplete" to be run again next time, whether or not anything changes. */
-  build(): Promise<void | "incomplete">;
+  build(): Promise<void>;
 };
 
 const TEST_FILE = /\.test\.tsx?$|[\\/](testing|node_modules)[\\/]/;
@@ -36,5 +35,6 @@ export async function whenChanged({ outDir, inputs, settings, build }: Step): Pr
   rmSync(stamp, { force: true });
   rmSync(outDir, { recursive: true, force: true });
   mkdirSync(outDir, { recursive: true });
-  if ((await build()) !== "incomplete") writeFileSync(stamp, fingerprint);
+  await build();
+  writeFileSync(stamp, fingerprint);
 }
