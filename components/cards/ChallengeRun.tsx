@@ -4,7 +4,7 @@ import { isRight, scoreOf, type Answer } from "@duck/core/cards/scoring";
 import { feelAnswer } from "@/lib/cards/haptics";
 import { saveChallengeAnswer, saveChallengeScore, useCardProgress } from "@/stores/cardProgress";
 import ChallengeQuestion from "./ChallengeQuestion";
-import PhotoAhead from "./PhotoAhead";
+import PictureAhead from "./PictureAhead";
 import ScoreScreen from "./ScoreScreen";
 
 type Props = { challenge: Challenge; onReplay(): void };
@@ -46,7 +46,7 @@ export default function ChallengeRun({ challenge, onReplay }: Props): ReactEleme
         onAnswer={record}
         onNext={() => setIndex(index + 1)}
       />
-      {next && <PhotoAhead card={next.card} turn={challenge.seed} />}
+      {next && <PictureAhead card={next.card} turn={challenge.seed} />}
     </>
   );
 }

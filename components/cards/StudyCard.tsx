@@ -16,7 +16,7 @@ import { useTextScale } from "@/lib/platform/textSize";
 import { saveStudyAnswer, undoStudyAnswer } from "@/stores/cardProgress";
 import Flip from "./Flip";
 import { leaveToCards } from "./leaveToCards";
-import PhotoAhead from "./PhotoAhead";
+import PictureAhead from "./PictureAhead";
 import StudyBack from "./StudyBack";
 import StudyFront from "./StudyFront";
 import UnsavedNotice from "./UnsavedNotice";
@@ -83,7 +83,7 @@ export default function StudyCard({ card, progress, round }: Props): ReactElemen
       ) : (
         <StudyFront card={card} photo={photo} onFlip={flip} />
       )}
-      {next && <PhotoAhead card={next} turn={timesSeen(next)} />}
+      {next && <PictureAhead card={next} turn={timesSeen(next)} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import NotFoundScreen from "@/components/shell/NotFoundScreen";
 import Button from "@/components/ui/Button";
 import Screen from "@/components/ui/Screen";
 import Segments from "@/components/ui/Segments";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useTw } from "@/hooks/useTheme";
 import BirdNames from "./BirdNames";
 import Differences from "./Differences";
@@ -19,6 +20,7 @@ const NAMES_INDEX = 1;
 export default function CompareScreen(): ReactElement {
   const tw = useTw();
   const stacked = useStacked();
+  const painted = useAfterPaint();
   const { a, b, view: asked } = useLocalSearchParams();
   if (!isSpeciesId(a) || !isSpeciesId(b)) return <NotFoundScreen />;
 
@@ -57,8 +59,8 @@ export default function CompareScreen(): ReactElement {
       >
         <Verdict {...verdict} />
         <BirdNames birds={birds} />
-        <Pictures birds={birds} />
-        <Differences birds={birds} differences={differences} />
+        <Pictures birds={birds} withDrawings={painted} />
+        {painted && <Differences birds={birds} differences={differences} />}
       </ScrollView>
     </Screen>
   );

@@ -40,14 +40,18 @@ function wingCell(bird: Bird): ReactElement {
   );
 }
 
+type Props = { birds: Pair<Bird>; withDrawings: boolean };
+
 /** A row is left out where neither bird has its picture. */
-export default function Pictures({ birds }: { birds: Pair<Bird> }): ReactElement {
+export default function Pictures({ birds, withDrawings }: Props): ReactElement {
   const tw = useTw();
   return (
     <View style={tw`gap-3 pb-2`}>
       {birds.some(({ id, view }) => photoOf(id, view)) && <SideBySide title="Photo" birds={birds} cell={photoCell} />}
-      <SideBySide title="Drawing" birds={birds} cell={drawingCell} />
-      {birds.some(({ id }) => hasWingDrawing(id)) && <SideBySide title="Wing drawing" birds={birds} cell={wingCell} />}
+      {withDrawings && <SideBySide title="Drawing" birds={birds} cell={drawingCell} />}
+      {withDrawings && birds.some(({ id }) => hasWingDrawing(id)) && (
+        <SideBySide title="Wing drawing" birds={birds} cell={wingCell} />
+      )}
     </View>
   );
 }

@@ -26,7 +26,7 @@ export const DIVERS = {
   }],
   "ring-necked-duck": [{
     shape: ["diver", "peaked", "duck"], bill: "slate", billMarks: { band: "white", tip: "black", "base-line": "white" },
-    head: "purple", face: { collar: "chestnut" }, eye: "yellow",
+    head: "black", face: { collar: "chestnut" }, eye: "yellow",
     breast: ["black"], flanks: ["gray", "vermiculated", "pale-gray"], back: ["black"],
     stern: ["black"], tail: "black", bodyMarks: { spur: "white", belly: "white" }, feet: "dark-gray",
   }, {
@@ -36,12 +36,12 @@ export const DIVERS = {
     stern: ["brown"], tail: "dark-brown", wingShows: ["speculum"], bodyMarks: { belly: "cream" }, feet: "dark-gray",
   }],
   "greater-scaup": [{
-    shape: ["diver", "round", "duck"], bill: "pale-blue", billMarks: { tip: "black" },
+    shape: ["diver", "round", "duck"], bill: "pale-blue", billMarks: { nail: "black" },
     head: "dark-green", eye: "yellow",
     breast: ["black"], flanks: ["white"], back: ["pale-gray", "vermiculated", "dark-gray"],
     stern: ["black"], tail: "sooty", wingShows: ["speculum"], feet: "blue-gray",
   }, {
-    shape: ["diver", "round", "duck"], bill: "blue-gray", billMarks: { tip: "black" },
+    shape: ["diver", "round", "duck"], bill: "blue-gray", billMarks: { nail: "black" },
     head: "dark-brown", face: { "bill-patch": "white", "ear-spot": "gray-brown" }, eye: "yellow",
     breast: ["brown"], flanks: ["gray-brown", "vermiculated", "gray-buff"], back: ["dark-brown", "vermiculated", "gray-brown"],
     stern: ["dark-brown"], tail: "dark-brown", wingShows: ["speculum"], bodyMarks: { belly: "white" }, feet: "blue-gray",

@@ -50,4 +50,6 @@ test("failure case 3: the longest name is whole at 320 pt and 200% text", async 
   await expectGloveReady(page);
   await rows(page).getByText(name).click();
   await expect(page.getByRole("heading", { level: 1, name })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("heading", { name: "Credits" })).toBeAttached();
+  await expectGloveReady(page);
 });

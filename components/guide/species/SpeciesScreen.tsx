@@ -10,6 +10,7 @@ import Segments from "@/components/ui/Segments";
 import Text from "@/components/ui/Text";
 import { ROSTER, type SpeciesId } from "@/content/roster";
 import { SPECIES } from "@/content/species";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useTw } from "@/hooks/useTheme";
 import { callOf, photoOf } from "@/lib/media/bundled";
 import { useTextScale } from "@/lib/platform/textSize";
@@ -17,7 +18,6 @@ import Figure from "./Figure";
 import MarkList from "./MarkList";
 import Plate from "./Plate";
 import SpeciesDetails from "./SpeciesDetails";
-import { useAfterPaint } from "./useAfterPaint";
 
 /** `firstView` comes from the address, so it may be anything. */
 type Props = { id: SpeciesId; firstView?: string };
