@@ -21,7 +21,7 @@ export default function QuestionGrid({ question, onAnswer }: Props): ReactElemen
   const columns = Math.max(1, Math.min(Math.floor(room / TILE), choices.length > 6 || room < 330 ? 3 : 2));
   const inRows = columns === 1;
   return (
-    <View style={tw`gap-3`}>
+    <View style={tw`gap-3 mt-auto`}>
       <View aria-live="polite">
         <Heading kind="label">{QUESTIONS[question].ask}</Heading>
       </View>
