@@ -8,12 +8,12 @@ import Text from "@/components/ui/Text";
 import { ROSTER } from "@/content/roster";
 import { useTw } from "@/hooks/useTheme";
 import { birdLabel } from "./birdLabel";
-import { useStacked } from "./useStacked";
+import { useLargeText } from "@/hooks/useLargeText";
 
 /** The column heads. Each opens its species page. */
 export default function BirdNames({ birds }: { birds: Pair<Bird> }): ReactElement {
   const tw = useTw();
-  const stacked = useStacked();
+  const stacked = useLargeText();
   return (
     <View style={tw.style("gap-2 py-1 bg-ground border-b border-line", !stacked && "flex-row")}>
       {birds.map((bird, side) => (

@@ -12,14 +12,14 @@ import { useTw } from "@/hooks/useTheme";
 import BirdNames from "./BirdNames";
 import Differences from "./Differences";
 import Pictures from "./Pictures";
-import { useStacked } from "./useStacked";
+import { useLargeText } from "@/hooks/useLargeText";
 import Verdict from "./Verdict";
 
 const NAMES_INDEX = 1;
 
 export default function CompareScreen(): ReactElement {
   const tw = useTw();
-  const stacked = useStacked();
+  const stacked = useLargeText();
   const painted = useAfterPaint();
   const { a, b, view: asked } = useLocalSearchParams();
   if (!isSpeciesId(a) || !isSpeciesId(b)) return <NotFoundScreen />;

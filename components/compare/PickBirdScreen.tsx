@@ -14,12 +14,12 @@ import SearchBox from "@/components/ui/SearchBox";
 import { ROSTER, type SpeciesId } from "@/content/roster";
 import { useTw } from "@/hooks/useTheme";
 import { birdLabel } from "./birdLabel";
-import { useStacked } from "./useStacked";
+import { useLargeText } from "@/hooks/useLargeText";
 
 /** Picks the second bird of a comparison. The first one's lookalikes lead the list. */
 export default function PickBirdScreen(): ReactElement {
   const tw = useTw();
-  const stacked = useStacked();
+  const stacked = useLargeText();
   const [query, setQuery] = useState("");
   const { a, view: asked } = useLocalSearchParams();
   if (!isSpeciesId(a)) return <NotFoundScreen />;

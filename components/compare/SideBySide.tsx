@@ -5,14 +5,14 @@ import Heading from "@/components/ui/Heading";
 import Text from "@/components/ui/Text";
 import { useTw } from "@/hooks/useTheme";
 import { birdLabel } from "./birdLabel";
-import { useStacked } from "./useStacked";
+import { useLargeText } from "@/hooks/useLargeText";
 
 type Props = { title: string; birds: Pair<Bird>; cell(bird: Bird, side: number): ReactNode };
 
 /** One titled row of the comparison, with a cell for each bird. */
 export default function SideBySide({ title, birds, cell }: Props): ReactElement {
   const tw = useTw();
-  const stacked = useStacked();
+  const stacked = useLargeText();
   return (
     <View role="group" aria-label={title} style={tw`gap-1`}>
       <Heading level={3} kind="caption" tone="muted" style={tw`uppercase tracking-wide`}>

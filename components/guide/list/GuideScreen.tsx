@@ -12,7 +12,7 @@ import SearchBox from "@/components/ui/SearchBox";
 import SwitchRow from "@/components/ui/SwitchRow";
 import { GROUPS, ROSTER, type Group } from "@/content/roster";
 import { useTw } from "@/hooks/useTheme";
-import { useTextScale } from "@/lib/platform/textSize";
+import { useLargeText } from "@/hooks/useLargeText";
 import { useHome, type Home } from "@/stores/home";
 import BirdInHandButton from "./BirdInHandButton";
 import GroupChips from "./GroupChips";
@@ -38,7 +38,7 @@ function byLikelihood(matches: Match[], home: Home): Item[] {
 
 export default function GuideScreen(): ReactElement {
   const tw = useTw();
-  const largeText = useTextScale() > 1.3;
+  const largeText = useLargeText();
   const home = useHome((state) => state.value);
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<Group>();

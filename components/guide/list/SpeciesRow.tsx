@@ -7,14 +7,14 @@ import Text from "@/components/ui/Text";
 import { ROSTER, type SpeciesId, type View as BirdView } from "@/content/roster";
 import { SPECIES } from "@/content/species";
 import { useTw } from "@/hooks/useTheme";
-import { useTextScale } from "@/lib/platform/textSize";
+import { useLargeText } from "@/hooks/useLargeText";
 import BirdPicture from "../BirdPicture";
 
 type Props = { id: SpeciesId; view?: BirdView; reason?: string };
 
 export default function SpeciesRow({ id, view, reason }: Props): ReactElement {
   const tw = useTw();
-  const stacked = useTextScale() > 1.3;
+  const stacked = useLargeText();
   const { name, views } = ROSTER[id];
   const shown = view && views.includes(view) ? view : views[0];
   const size = lengthText(SPECIES[id].size.lengthCm);

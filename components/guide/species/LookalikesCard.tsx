@@ -10,12 +10,12 @@ import Tap from "@/components/ui/Tap";
 import Text from "@/components/ui/Text";
 import { ROSTER, type SpeciesId, type View as BirdView } from "@/content/roster";
 import { useTw } from "@/hooks/useTheme";
-import { useTextScale } from "@/lib/platform/textSize";
+import { useLargeText } from "@/hooks/useLargeText";
 import BirdPicture from "../BirdPicture";
 
 export default function LookalikesCard({ id, view }: { id: SpeciesId; view: BirdView }): ReactElement {
   const tw = useTw();
-  const stacked = useTextScale() > 1.3;
+  const stacked = useLargeText();
   const lookalikes = lookalikesOf(id, view);
   return (
     <Card title="Mistaken for">
